@@ -17,6 +17,8 @@ export const STAGE_COLORS = {
   card: '#2C2C2E',
   /** The track of a stepper, a switch or a segmented control on a card. */
   inputFill: '#3A3A3C',
+  /** The hairline between rows. It is translucent, so it shows on every background. */
+  separator: 'rgba(255, 255, 255, 0.15)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -38,6 +40,7 @@ export const LIGHT_COLORS: ThemeColors = {
   danger: '#C70014',
   card: '#FFFFFF',
   inputFill: '#E5E5EA',
+  separator: 'rgba(0, 0, 0, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.35)',
 };
 

@@ -1,0 +1,88 @@
+// Sheets, dialogs and menus are plain views above the screen, not native modals: gestures work
+// inside them on Android, and one can open above or straight after another on iOS.
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
+import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+import { TRANSITION_MS } from '@/src/theme/tokens';
+import { BackgroundContext, useTheme } from '@/src/theme/useTheme';
+
+/** The open overlays by id, lowest first. */
+type Layers = ReadonlyMap<string, ReactNode>;
+
+const SetLayersContext = createContext<((update: (layers: Layers) => Layers) => void) | null>(null);
+
+/** Draws the open overlays above `children`. Screen readers reach only the top layer. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [layers, setLayers] = useState<Layers>(new Map());
+  return (
+    <SetLayersContext value={setLayers}>
+      <View style={styles.fill}>
+        <View aria-hidden={layers.size > 0} collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+        {[...layers].map(([id, content], index) => (
+          <View
+            key={id}
+            aria-hidden={index < layers.size - 1}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          >
+            {content}
+          </View>
+        ))}
+      </View>
+    </SetLayersContext>
+  );
+}
+
+interface OverlayProps {
+  /** Called for a tap outside the content and for Android's back button. */
+  onClose: () => void;
+  isDimmed?: boolean;
+  /** Rendered by the `OverlayHost`, so it sees only the contexts above the `Screen`. */
+  children: ReactNode;
+}
+
+/** Shows `children` above the screen for as long as it is mounted. */
+export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): null {
+  const id = useId();
+  const { colors } = useTheme();
+  const setLayers = useRequiredContext(SetLayersContext, 'SetLayersContext');
+  useAndroidBackButton(onClose);
+
+  useLayoutEffect(() => {
+    const content = (
+      <BackgroundContext value="surface">
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_MS)}
+          style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.scrim }]}
+        >
+          <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
+        </Animated.View>
+        {children}
+      </BackgroundContext>
+    );
+    setLayers((layers) => new Map(layers).set(id, content));
+  }, [id, setLayers, children, onClose, isDimmed, colors]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id)));
+  }, [id, setLayers]);
+
+  return null;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
