@@ -1,0 +1,1 @@
+export { startReleasePreview as default } from './releasePreview';
