@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ControlState, DelayedSend } from '@/src/project/types';
+import type { Control, ControlState, DelayedSend } from '@/src/project/types';
 
 export interface LiveControlState extends ControlState {
   readonly isPressed: boolean;
@@ -8,10 +8,12 @@ export interface LiveControlState extends ControlState {
   readonly isUndelivered: boolean;
 }
 
+export type ControlPredicate = (control: Control) => boolean;
+
 /** What triggered Next or Previous. Pedal presses are debounced. */
 export type StepSource = 'touch' | 'pedal';
 
-export interface PerformState {
+export interface PerformStatus {
   /** Null only while the project has no cues. */
   currentCueId: string | null;
   /** In `go` mode, the cue that GO sends. Null in `select` mode and after the last cue. */
@@ -20,9 +22,11 @@ export interface PerformState {
   hasUndeliveredCueSends: boolean;
   isEditing: boolean;
   isLocked: boolean;
-  /** By control id, for at least the visible controls. Read it with `selectControlState`. */
+  /** By control id, for the visible controls. Read it with `selectControlState`. */
   controlStates: ReadonlyMap<string, LiveControlState>;
+}
 
+export interface ControlActions {
   /** The first finger landed on a control of any kind. A fader sends nothing yet. */
   pressControl: (controlId: string) => void;
   /** Moves a pressed fader to `fraction` (0 to 1) of its travel. Ignored once it is released. */
@@ -31,7 +35,11 @@ export interface PerformState {
   releaseControl: (controlId: string) => void;
   /** Releases every pressed control, for example when another screen covers Perform. */
   releaseHeldControls: () => void;
+  /** Sends a control's message, also in edit mode. Returns false if it was not sent. */
+  testControl: (controlId: string) => boolean;
+}
 
+export interface CueActions {
   /** The performer tapped a cue. */
   selectCue: (cueId: string) => void;
   /** Next, or GO in `go` mode. */
@@ -39,15 +47,19 @@ export interface PerformState {
   selectPreviousCue: (source: StepSource) => void;
   /** The Send button of the cue header. */
   sendCurrentCue: () => void;
-  /** Returns false if the messages were not sent. */
-  sendPanic: () => boolean;
-
-  setEditing: (isEditing: boolean) => void;
-  setLocked: (isLocked: boolean) => void;
-  /** Sends a control's message, also in edit mode. Returns false if it was not sent. */
-  testControl: (controlId: string) => boolean;
   /** Sends the list from a cue form, also in edit mode. Returns false if it cannot be sent. */
   testCueSends: (sends: readonly DelayedSend[]) => boolean;
 }
+
+export interface StageActions {
+  /** Returns false if the messages were not sent. */
+  sendPanic: () => boolean;
+  /** Does nothing while `isLocked` is true. */
+  setEditing: (isEditing: boolean) => void;
+  /** Locking leaves edit mode. */
+  setLocked: (isLocked: boolean) => void;
+}
+
+export interface PerformState extends PerformStatus, ControlActions, CueActions, StageActions {}
 
 export type PerformStore = StoreApi<PerformState>;
