@@ -1,0 +1,4 @@
+/** Returns the code of a system error, such as "ENOENT". */
+export function getErrorCode(error: unknown): string | undefined {
+  return (error as NodeJS.ErrnoException).code;
+}

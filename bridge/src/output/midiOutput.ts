@@ -1,0 +1,114 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { formatHexBytes } from '@/src/midi/descriptions';
+import type { MidiMessage } from '@/src/midi/messages';
+import { createListenerSet, type Unsubscribe } from '@/src/utils/listenerSet';
+
+import type { MidiPort, MidiPortInfo, MidiSystem } from './MidiSystem';
+import { DEFAULT_OUTPUT_NAME, type OutputState, type OutputStatus } from './outputState';
+
+/** The MIDI library has no hot-plug event, and sends to an unplugged port fail silently. */
+const PORT_POLL_INTERVAL_MS = 500;
+
+/** The selected MIDI port, kept open across replugs. */
+export interface MidiOutput {
+  /** Returns false if the port is not open. */
+  sendMessage: (message: MidiMessage) => boolean;
+  /** Sends `message` now, or as soon as the same port is open again. */
+  sendRelease: (message: MidiMessage) => void;
+  selectPort: (name: string) => void;
+  getState: () => OutputState;
+  subscribe: (listener: () => void) => Unsubscribe;
+  close: () => void;
+}
+
+/** Opens the port `initialName`. `midiSystem` is null on a computer that has none. */
+export function openMidiOutput(midiSystem: MidiSystem | null, initialName: string): MidiOutput {
+  const supportsVirtualPorts = midiSystem?.supportsVirtualPorts ?? false;
+  const listeners = createListenerSet();
+  const pendingReleases = new Map<string, MidiMessage>();
+  let activePort: (MidiPort & { systemName: string }) | null = null;
+  let state: OutputState = {
+    selectedName: initialName,
+    status: 'noMidiSystem',
+    supportsVirtualPorts,
+    portNames: [],
+  };
+
+  function updateState(changes: Partial<OutputState>): void {
+    const previousState = state;
+    state = { ...state, ...changes };
+    if (!isDeepStrictEqual(state, previousState)) listeners.emit();
+  }
+
+  function closePort(): void {
+    activePort?.close();
+    activePort = null;
+  }
+
+  function ensurePortOpen(systemName: string, openPort: () => MidiPort): OutputStatus {
+    if (activePort?.systemName === systemName) return 'open';
+    closePort();
+    try {
+      activePort = { ...openPort(), systemName };
+      for (const message of pendingReleases.values()) activePort.sendMessage(message);
+      pendingReleases.clear();
+      return 'open';
+    } catch {
+      closePort();
+      return 'failed';
+    }
+  }
+
+  function connectPort(system: MidiSystem, name: string, ports: MidiPortInfo[]): OutputStatus {
+    const isDefault = name === DEFAULT_OUTPUT_NAME;
+    if (isDefault && supportsVirtualPorts) {
+      return ensurePortOpen(name, () => system.openVirtualPort(name));
+    }
+    const portInfo = ports.find((port) => port.name === name);
+    if (portInfo) return ensurePortOpen(portInfo.systemName, () => system.openPort(portInfo));
+    closePort();
+    return isDefault ? 'noLoopbackPort' : 'unplugged';
+  }
+
+  function refreshPorts(selectedName: string): void {
+    if (!midiSystem) return;
+    const ports = midiSystem.listPorts();
+    const status = connectPort(midiSystem, selectedName, ports);
+    updateState({ selectedName, status, portNames: ports.map(({ name }) => name) });
+  }
+
+  function sendMessage(message: MidiMessage): boolean {
+    if (!activePort) return false;
+    try {
+      activePort.sendMessage(message);
+      return true;
+    } catch {
+      closePort();
+      updateState({ status: 'failed' });
+      return false;
+    }
+  }
+
+  refreshPorts(initialName);
+  const pollTimer = setInterval(() => refreshPorts(state.selectedName), PORT_POLL_INTERVAL_MS);
+
+  return {
+    sendMessage,
+    sendRelease(message) {
+      if (!sendMessage(message)) pendingReleases.set(formatHexBytes(message), message);
+    },
+    selectPort(name) {
+      closePort();
+      pendingReleases.clear();
+      refreshPorts(name);
+    },
+    getState: () => state,
+    subscribe: listeners.subscribe,
+    close() {
+      clearInterval(pollTimer);
+      closePort();
+      midiSystem?.close();
+    },
+  };
+}

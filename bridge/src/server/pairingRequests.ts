@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+export interface PairingRequest {
+  id: string;
+  clientName: string;
+  pairingCode: string;
+  remoteAddress: string;
+}
+
+type AnswerListener = (isAllowed: boolean) => void;
+
+/** The requests that wait for Allow or Deny in the window. */
+export interface PairingRequests {
+  /** Returns the id of the new request. */
+  addRequest: (fields: Omit<PairingRequest, 'id'>, onAnswer: AnswerListener) => string;
+  removeRequest: (requestId: string) => void;
+  /** Does nothing if the request has expired or was cancelled. */
+  answerRequest: (requestId: string, isAllowed: boolean) => void;
+  listRequests: () => PairingRequest[];
+}
+
+export function createPairingRequests(onChange: () => void): PairingRequests {
+  const entries = new Map<string, { request: PairingRequest; onAnswer: AnswerListener }>();
+
+  function removeRequest(requestId: string): void {
+    if (entries.delete(requestId)) onChange();
+  }
+
+  return {
+    addRequest(fields, onAnswer) {
+      const id = randomUUID();
+      entries.set(id, { request: { id, ...fields }, onAnswer });
+      onChange();
+      return id;
+    },
+    removeRequest,
+    answerRequest(requestId, isAllowed) {
+      const entry = entries.get(requestId);
+      removeRequest(requestId);
+      entry?.onAnswer(isAllowed);
+    },
+    listRequests: () => [...entries.values()].map(({ request }) => request),
+  };
+}
