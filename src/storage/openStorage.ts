@@ -1,0 +1,76 @@
+import type { NoticeStore } from '@/src/notices/noticeStore';
+import type { Services } from '@/src/services/Services';
+import type { SettingsStore } from '@/src/settings/settingsStore';
+
+import { createAutosave } from './autosave';
+import type { Database } from './Database';
+import { createEndpointRepository } from './endpointRepository';
+import { migrateDatabase } from './migrateDatabase';
+import { openProject } from './openProject';
+import { createProjectRepository } from './projectRepository';
+import { selectProjectRecords } from './projectRows';
+import { purgeExpiredProjects } from './recentlyDeleted';
+import { createStorageContext } from './storageContext';
+import { createSyncRepository } from './syncRepository';
+import type { AppStorage } from './types';
+
+export const DEFAULT_DATABASE_FILE_NAME = 'cuelight.db';
+const FILE_NAME_STORAGE_KEY = 'databaseFileName';
+
+type StorageServices = Pick<
+  Services,
+  'openDatabase' | 'keyValueStorage' | 'createUuid' | 'appLifecycle'
+>;
+
+interface StorageOptions {
+  services: StorageServices;
+  noticeStore: NoticeStore;
+  settingsStore: SettingsStore;
+}
+
+/** Rejects, without changing the file, if it is unreadable or newer (`NewerDatabaseError`). */
+export async function openStorage(options: StorageOptions): Promise<AppStorage> {
+  const { services, noticeStore, settingsStore } = options;
+  const context = createStorageContext(await openCurrentDatabase(services), services.createUuid);
+  // A full disk must not stop the launch. Expired projects stay hidden until a purge succeeds.
+  await purgeExpiredProjects(context).catch(() => undefined);
+
+  const autosave = createAutosave(context, noticeStore, settingsStore);
+  const unsubscribeFromLifecycle = services.appLifecycle.onActiveChange(
+    () => void autosave.flushDrafts(),
+  );
+
+  return {
+    openProject: (projectId) => openProject(context, autosave, projectId),
+    projectRepository: createProjectRepository(context, autosave),
+    endpointRepository: createEndpointRepository(context.enqueueTask),
+    syncRepository: createSyncRepository(context, autosave),
+    async close() {
+      unsubscribeFromLifecycle();
+      await autosave.stopAutosave();
+      await context.enqueueTask((database) => database.closeAsync());
+    },
+  };
+}
+
+/** Makes `openStorage` use a new, empty database beside the current file, which stays as it is. */
+export function switchToNewDatabase(services: StorageServices): Promise<void> {
+  const fileName = `cuelight-${services.createUuid()}.db`;
+  return services.keyValueStorage.setItem(FILE_NAME_STORAGE_KEY, fileName);
+}
+
+async function openCurrentDatabase(services: StorageServices): Promise<Database> {
+  const fileName = await services.keyValueStorage.getItem(FILE_NAME_STORAGE_KEY);
+  const database = await services.openDatabase(fileName ?? DEFAULT_DATABASE_FILE_NAME);
+  try {
+    // Reading must work on a full disk: no temporary files, and no WAL, which creates files on open.
+    await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY');
+    await migrateDatabase(database);
+    // A damaged project table must fail here, where the app can offer a new database.
+    await selectProjectRecords(database);
+    return database;
+  } catch (error) {
+    await database.closeAsync();
+    throw error;
+  }
+}
