@@ -1,0 +1,80 @@
+import type { Services } from '@/src/services/Services';
+import type { SettingsStore } from '@/src/settings/settingsStore';
+import type { AppStorage } from '@/src/storage/types';
+
+import { createRemoteDirectory } from './remoteDirectory';
+import { createSyncStore } from './syncStore';
+import type { SyncState, SyncStore } from './types';
+
+/** Counted from the last saved edit, so continuous editing uploads once, when it pauses. */
+const UPLOAD_DELAY_MS = 3000;
+const RETRY_DELAY_MS = 15_000;
+
+export interface Sync {
+  readonly syncStore: SyncStore;
+  dispose: () => void;
+}
+
+interface SyncOptions {
+  services: Pick<Services, 'syncDirectory' | 'keyValueStorage' | 'appLifecycle' | 'networkMonitor'>;
+  storage: AppStorage;
+  settingsStore: SettingsStore;
+}
+
+/** Decides when to sync. `runSyncPass` does the work. */
+export function startSync({ services, storage, settingsStore }: SyncOptions): Sync {
+  const { syncRepository } = storage;
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
+  let isDisposed = false;
+
+  const isProjectOpen = (): boolean => syncRepository.listOpenProjectIds().length > 0;
+  const isEnabled = (): boolean =>
+    !isDisposed && settingsStore.getState().settings.isCloudSyncEnabled;
+  const remoteDirectory = createRemoteDirectory(services, isProjectOpen);
+  const passContext = { syncRepository, remoteDirectory, isEnabled };
+  const syncStore = createSyncStore(services.syncDirectory, passContext);
+
+  function requestSync(): void {
+    clearTimeout(syncTimer);
+    syncTimer = undefined;
+    void syncStore.getState().syncNow();
+  }
+
+  function scheduleSync(delayMs: number): void {
+    clearTimeout(syncTimer);
+    syncTimer = isEnabled() ? setTimeout(requestSync, delayMs) : undefined;
+  }
+
+  const subscriptions = [
+    syncRepository.onLocalEdit(() => scheduleSync(UPLOAD_DELAY_MS)),
+    syncRepository.onProjectClose(requestSync),
+    services.networkMonitor.onNetworkAvailable(requestSync),
+    services.appLifecycle.onActiveChange((isActive) => {
+      // Timers stop in the background, so a scheduled sync runs on the way out.
+      if (isActive || syncTimer !== undefined) requestSync();
+    }),
+    settingsStore.subscribe(({ settings }, previous) => {
+      if (settings.isCloudSyncEnabled !== previous.settings.isCloudSyncEnabled) requestSync();
+    }),
+    syncStore.subscribe((state) => {
+      const shouldRetry = isTransientFailure(state) && !isProjectOpen();
+      if (shouldRetry && syncTimer === undefined) scheduleSync(RETRY_DELAY_MS);
+    }),
+  ];
+  requestSync();
+
+  return {
+    syncStore,
+    dispose() {
+      isDisposed = true;
+      clearTimeout(syncTimer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
+
+function isTransientFailure({ status, waitReason }: SyncState): boolean {
+  return (
+    status === 'driveUnavailable' || waitReason === 'downloading' || waitReason === 'storageFailed'
+  );
+}
