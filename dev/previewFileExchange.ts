@@ -1,0 +1,41 @@
+import type { FileExchange, ReadableFile } from '@/src/services/Services';
+
+/** Picks with the browser's file chooser, opens `blob:` and `data:` URLs, and shares by download. */
+export function createPreviewFileExchange(): FileExchange {
+  return { pickFile, openFile, shareFile };
+}
+
+function createReadableFile(name: string, blob: Blob): ReadableFile {
+  return {
+    name,
+    sizeBytes: blob.size,
+    readBytes: async () => new Uint8Array(await blob.arrayBuffer()),
+  };
+}
+
+function pickFile(): Promise<ReadableFile | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.addEventListener('cancel', () => resolve(null));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(file ? createReadableFile(file.name, file) : null);
+    });
+    input.click();
+  });
+}
+
+async function openFile(url: string): Promise<ReadableFile> {
+  if (!/^(blob|data):/.test(url)) throw new Error(`url must be a blob: or data: URL, got ${url}`);
+  const response = await fetch(url);
+  return createReadableFile('Shared file', await response.blob());
+}
+
+async function shareFile(fileName: string, text: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}

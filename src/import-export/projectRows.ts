@@ -1,0 +1,82 @@
+// Checks the types and ranges of one project, cue or control at a time.
+import { parseMusicalKey } from '@/src/project/cues/parseMusicalKey';
+import { CONTROL_DEFAULTS, CUE_DEFAULTS, PROJECT_DEFAULTS } from '@/src/project/defaults';
+import { MAX_DELAYED_SEND_COUNT } from '@/src/project/limits';
+import {
+  CONTROL_SCHEMAS,
+  CUE_SCHEMAS,
+  CUE_SEND_SCHEMAS,
+  DELAYED_SEND_SCHEMAS,
+  PROJECT_SCHEMAS,
+} from '@/src/project/schemas';
+import type { Control, Cue, CueSend, DelayedSend, Project } from '@/src/project/types';
+import { truncateCodePoints } from '@/src/utils/text';
+
+import { createRowParser, createValueError, isJsonObject, type JsonObject } from './rowParser';
+
+type CueFields = Omit<Cue, 'programSend' | 'delayedSends'>;
+
+const MAX_QUOTED_NAME_LENGTH = 40;
+const FULL_KEY_NAME_PATTERN = /^[A-G][#♯b♭]? (major|minor)$/i;
+const CUE_SEND_DEFAULTS = { bankMsb: null, bankLsb: null };
+
+/** Names a row by its number in the file and, if it has one, its name: "Cue 3 “Opener”". */
+export function describeRow(noun: 'Cue' | 'Control', index: number, name: unknown): string {
+  const subject = `${noun} ${index + 1}`;
+  if (typeof name !== 'string' || name.trim() === '') return subject;
+  if (name.length <= MAX_QUOTED_NAME_LENGTH) return `${subject} “${name}”`;
+  return `${subject} “${truncateCodePoints(name, MAX_QUOTED_NAME_LENGTH)}…”`;
+}
+
+function getFields(input: unknown): JsonObject {
+  return isJsonObject(input) ? input : {};
+}
+
+/** A Program Change ignores `value`, so only that type of send may leave it out. */
+function fillProgramChangeValue(send: unknown): unknown {
+  if (!isJsonObject(send) || send.type !== 'programChange') return send;
+  return { ...send, value: send.value ?? 0 };
+}
+
+/** "C# major" and "D♭ major" both name the key that is stored as "Db major". */
+function normalizeKeySpelling(cue: unknown): unknown {
+  if (!isJsonObject(cue) || typeof cue.key !== 'string') return cue;
+  return FULL_KEY_NAME_PATTERN.test(cue.key) ? { ...cue, key: parseMusicalKey(cue.key) } : cue;
+}
+
+export function parseProjectRow(input: unknown): Project {
+  return createRowParser<Project>(PROJECT_SCHEMAS, PROJECT_DEFAULTS)(input, 'The project');
+}
+
+export function createCueParser(): (input: unknown, index: number) => Cue {
+  const parseFields = createRowParser<CueFields>(CUE_SCHEMAS, CUE_DEFAULTS);
+  const parseSend = createRowParser<CueSend>(CUE_SEND_SCHEMAS, CUE_SEND_DEFAULTS);
+  const parseDelayedSend = createRowParser<DelayedSend>(DELAYED_SEND_SCHEMAS, CUE_SEND_DEFAULTS);
+
+  return (input, index) => {
+    const { title, programSend = null, delayedSends = [] } = getFields(input);
+    const subject = describeRow('Cue', index, title);
+    if (!Array.isArray(delayedSends) || delayedSends.length > MAX_DELAYED_SEND_COUNT) {
+      const requirement = `a list of up to ${MAX_DELAYED_SEND_COUNT} sends`;
+      throw createValueError(`${subject}: delayedSends`, requirement, delayedSends);
+    }
+    return {
+      ...parseFields(normalizeKeySpelling(input), subject),
+      programSend:
+        programSend === null
+          ? null
+          : parseSend(fillProgramChangeValue(programSend), `${subject}, program send`),
+      delayedSends: delayedSends.map((send, sendIndex) =>
+        parseDelayedSend(fillProgramChangeValue(send), `${subject}, delayed send ${sendIndex + 1}`),
+      ),
+    };
+  };
+}
+
+export function createControlParser(): (input: unknown, index: number) => Control {
+  // No part of a MIDI address has a default: a guess would drive the wrong parameter.
+  const defaults = { ...CONTROL_DEFAULTS, msgType: undefined };
+  const parseFields = createRowParser<Control>(CONTROL_SCHEMAS, defaults);
+  return (input, index) =>
+    parseFields(input, describeRow('Control', index, getFields(input).label));
+}
