@@ -2,10 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import WebSocket from 'ws';
 
+import { waitUntil } from '@/bridge/test/waitUntil';
 import { DEV_CLIENT_NAME } from '@/dev/credentials';
 import { DEV_SECURE_STORAGE_ITEMS } from '@/dev/devBridge';
 import { createFakeDiscovery } from '@/dev/fakeDiscovery';
-import type { MidiTransport } from '@/src/connection/MidiTransport';
+import type { LinkStatus, MidiTransport } from '@/src/connection/MidiTransport';
 import {
   createWifiTransport,
   type WifiTransportOptions,
@@ -35,4 +36,9 @@ export function createNodeWifiTransport(
     createSocket: (url) => new WebSocket(url),
     ...options,
   });
+}
+
+/** Waits in real time. */
+export async function waitForStatus(transport: MidiTransport, status: LinkStatus): Promise<void> {
+  await waitUntil(() => transport.getState().status === status);
 }
