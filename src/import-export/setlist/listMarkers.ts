@@ -1,0 +1,26 @@
+import { isTrueForMost } from './rows';
+
+/** "1. ", "1) ", "(1) ", "#1 ", "1: ", "1 - ", "1.Opener" and bullets, but not "5:15" or "1-2-3". */
+const LIST_MARKER =
+  /^(?:\(?\d{1,4}[a-z]?[.):](?:\s+|(?=[^\d\s]))|#\d{1,4}[.:]?\s+|\d{1,3}\s*[-–—]\s+|[-–—*+]\s+|[•·◦▪●]\s*)(?=\S)/;
+const LEADING_NUMBER = /^\d+\s+/;
+
+export function hasListMarker(text: string): boolean {
+  return LIST_MARKER.test(text);
+}
+
+/**
+ * Returns the pattern of the numbers or bullets that most of `titles` start with, or null. A bare
+ * number is a marker only if the numbers count up, so "99 Steps" keeps its own.
+ */
+export function detectListMarker(titles: readonly string[]): RegExp | null {
+  if (isTrueForMost(titles, hasListMarker)) return LIST_MARKER;
+
+  const numbers = titles
+    .filter((title) => LEADING_NUMBER.test(title))
+    .map((title) => parseInt(title, 10));
+  const isCounting = numbers.every(
+    (number, index) => number === 1 || number - 1 === numbers[index - 1],
+  );
+  return isCounting && numbers.length > Math.max(1, titles.length / 2) ? LEADING_NUMBER : null;
+}

@@ -1,0 +1,45 @@
+import { isTextCell } from './cellKinds';
+import { countHeaderNames } from './findHeader';
+import { matchHeaderName } from './headerNames';
+import { listFilledCells, sampleColumn } from './rows';
+import type { ColumnRole, SetlistTable } from './types';
+import { formatRowWarning, formatSkippedRowWarning, quoteValue } from './warnings';
+
+/** Warns about each preamble row that could be a cue. A short row above a clear header cannot. */
+export function listPreambleWarnings({ preambleRows, headerRow }: SetlistTable): string[] {
+  const minCellCount =
+    headerRow && countHeaderNames(headerRow) >= 2 ? listFilledCells(headerRow).length : 0;
+  return preambleRows
+    .filter((row) => listFilledCells(row).length >= minCellCount)
+    .map((row) => formatSkippedRowWarning(row, 'is above the start of the list'));
+}
+
+/** Warns about the ignored columns whose absence changes what the list means. */
+export function listColumnWarnings(
+  { headerRow, bodyRows }: SetlistTable,
+  roles: readonly ColumnRole[],
+): string[] {
+  if (!headerRow) return [];
+  const titleName = matchHeaderName(headerRow.cells[roles.indexOf('title')] ?? '');
+
+  function findAdvice(headerCell: string, cells: readonly string[]): string | null {
+    const name = matchHeaderName(headerCell);
+    if (name?.kind === 'title' && name.rank === titleName?.rank && cells.some(isTextCell)) {
+      return 'To add its cues, import the list again with that column as the title.';
+    }
+    if (name?.kind === 'midiAddress' && roles.includes('program') && cells.length > 0) {
+      return 'Programs are sent on the show’s default channel, without a bank.';
+    }
+    return null;
+  }
+
+  return headerRow.cells.flatMap((cell, index) => {
+    const advice =
+      roles[index] === 'ignored' ? findAdvice(cell, sampleColumn(bodyRows, index)) : null;
+    if (!advice) return [];
+    return formatRowWarning(
+      headerRow,
+      `${quoteValue(cell)} (column ${index + 1}) is left out. ${advice}`,
+    );
+  });
+}
