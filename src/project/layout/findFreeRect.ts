@@ -11,7 +11,7 @@ import {
 } from './gridGeometry';
 import { listObstacles, type PlacementOwner } from './placement';
 
-interface FreeRectQuery {
+export interface FreeRectQuery {
   owner: PlacementOwner;
   maxSize: RectSize;
   /** A cell that the result must cover, as near to its top left as possible. Null for any. */
