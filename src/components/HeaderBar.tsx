@@ -11,10 +11,18 @@ export interface HeaderBarProps {
   right?: ReactNode;
   title?: string;
   subtitle?: string;
+  /** Drawn between the buttons, under the titles. */
+  children?: ReactNode;
 }
 
 /** Two groups of buttons with an optional title between them. */
-export function HeaderBar({ left, right, title, subtitle }: HeaderBarProps): ReactElement {
+export function HeaderBar({
+  left,
+  right,
+  title,
+  subtitle,
+  children,
+}: HeaderBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>{left}</View>
@@ -41,6 +49,7 @@ export function HeaderBar({ left, right, title, subtitle }: HeaderBarProps): Rea
             {subtitle}
           </Text>
         )}
+        {children}
       </View>
       <View style={styles.buttons}>{right}</View>
     </View>

@@ -1,21 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/src/theme/useTheme';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { OverlayHost } from './overlays/Overlay';
 
-/** The root of every screen. It hosts the sheets, dialogs and menus, and ends above the keyboard. */
-export function Screen({ children }: { children: ReactNode }): ReactElement {
+interface ScreenProps {
+  /** False keeps the content at full height while the keyboard is up. Overlays always avoid it. */
+  avoidsKeyboard?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen. It hosts the screen's sheets, dialogs and menus. */
+export function Screen({ avoidsKeyboard = true, children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   return (
-    // Android draws edge to edge and does not resize the window, so it needs the padding too.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: colors.background }]}
-    >
-      <OverlayHost>{children}</OverlayHost>
-    </KeyboardAvoidingView>
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <OverlayHost>
+        <AboveKeyboard isEnabled={avoidsKeyboard}>{children}</AboveKeyboard>
+      </OverlayHost>
+    </View>
   );
 }
 

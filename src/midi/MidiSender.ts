@@ -20,6 +20,8 @@ export interface TimedNote {
 
 /** The one path from the app to the active transport. It logs each message after sending it. */
 export interface MidiSender {
+  /** Returns true if `sendMessage` would not drop a message now. */
+  canSend: () => boolean;
   /** Sends synchronously. Returns false if the message was dropped and logged as "not sent". */
   sendMessage: (message: MidiMessage, options?: SendOptions) => boolean;
   /**

@@ -2,6 +2,7 @@ import { createContext, useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+import { findCue } from '@/src/perform/cueNavigation';
 import type { PerformState } from '@/src/perform/types';
 import { EditRefusedError } from '@/src/project/EditRefusedError';
 import type { ContentEdit, ProjectState } from '@/src/project/projectStore';
@@ -28,9 +29,7 @@ export function usePerformStore<Value>(selector: (state: PerformState) => Value)
 /** Returns null while the project has no cues. */
 export function useCurrentCue(): Cue | null {
   const currentCueId = usePerformStore((state) => state.currentCueId);
-  return useProjectStore(
-    ({ content }) => content.cues.find(({ id }) => id === currentCueId) ?? null,
-  );
+  return useProjectStore(({ content }) => findCue(content.cues, currentCueId));
 }
 
 /** Returns `applyEdit` for screens: a refused edit shows its reason and returns false. */

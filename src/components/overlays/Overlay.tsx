@@ -16,6 +16,8 @@ import { useRequiredContext } from '@/src/hooks/useRequiredContext';
 import { TRANSITION_MS } from '@/src/theme/tokens';
 import { BackgroundContext, useTheme } from '@/src/theme/useTheme';
 
+import { AboveKeyboard } from '../AboveKeyboard';
+
 /** The open overlays by id, lowest first. */
 type Layers = ReadonlyMap<string, ReactNode>;
 
@@ -69,7 +71,7 @@ export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): n
         >
           <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
         </Animated.View>
-        {children}
+        <AboveKeyboard>{children}</AboveKeyboard>
       </BackgroundContext>
     );
     setLayers((layers) => new Map(layers).set(id, content));

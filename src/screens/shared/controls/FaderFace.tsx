@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { Icon, isIconName } from '@/src/components/Icon';
 import { FONT_WEIGHTS } from '@/src/theme/typography';
 import { useTheme } from '@/src/theme/useTheme';
 
@@ -95,6 +96,13 @@ export function FaderFace({
         >
           <View style={[styles.grip, isVertical ? styles.verticalGrip : styles.horizontalGrip]} />
         </Animated.View>
+        {isIconName(control.icon) && layout.iconSize > 0 && (
+          <View style={[styles.iconArea, !isVertical && styles.horizontalIconArea]}>
+            <View style={styles.iconDisc}>
+              <Icon name={control.icon} size={layout.iconSize} color="onTintFill" />
+            </View>
+          </View>
+        )}
       </View>
       {!layout.hasHeaderRow && (
         <View style={[styles.footer, { height: layout.labelHeight }]}>{label}</View>
@@ -116,6 +124,10 @@ const styles = StyleSheet.create({
   lightTrack: { backgroundColor: 'rgba(255, 255, 255, 0.55)' },
   fill: { flex: 1, alignItems: 'center' },
   horizontalFill: { alignItems: 'flex-end', justifyContent: 'center' },
+  iconArea: { position: 'absolute', inset: 4, alignItems: 'center', justifyContent: 'flex-end' },
+  horizontalIconArea: { alignItems: 'flex-start', justifyContent: 'center' },
+  // The disc keeps the icon legible on both the fill and the empty track.
+  iconDisc: { padding: 5, borderRadius: 20, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
   grip: { borderRadius: 3, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
   verticalGrip: { width: '50%', height: 5, marginTop: 8 },
   horizontalGrip: { width: 5, height: '50%', marginRight: 8 },

@@ -17,6 +17,8 @@ export interface FaderLayout {
   valueHeight: number;
   labelHeight: number;
   labelFit: LabelFit;
+  /** 0 if the track has no room for an icon. */
+  iconSize: number;
 }
 
 /** Arranges a fader's value and label within `size`. The track takes the remaining space. */
@@ -29,6 +31,7 @@ export function getFaderLayout(
   const innerWidth = width - 2 * (padding + 1);
   const hasHeaderRow =
     (orientation === 'horizontal' && width >= MIN_HEADER_ROW_WIDTH) || width > 1.5 * height;
+  const iconSize = getIconSize({ width, height });
 
   if (hasHeaderRow) {
     const rowHeight = clampToRange(height * 0.36, { min: 16, max: 40 });
@@ -44,6 +47,7 @@ export function getFaderLayout(
     );
     return {
       hasHeaderRow,
+      iconSize,
       padding,
       valueFontSize,
       valueHeight: rowHeight,
@@ -57,10 +61,23 @@ export function getFaderLayout(
   const labelHeight = Math.min(maxLabelFontSize * 2.2, height * 0.34);
   return {
     hasHeaderRow,
+    iconSize,
     padding,
     valueFontSize,
     valueHeight: Math.min(valueFontSize * 2, height * 0.24),
     labelHeight,
     labelFit: fitLabel(label, { width: innerWidth, height: labelHeight }, maxLabelFontSize),
   };
+}
+
+/** Returns the length of a fader's track along its direction of travel. */
+export function getTrackLength(orientation: Orientation, size: Size): number {
+  const { hasHeaderRow, padding, valueHeight, labelHeight } = getFaderLayout('', orientation, size);
+  if (orientation === 'horizontal') return size.width - 2 * padding;
+  return size.height - valueHeight - (hasHeaderRow ? padding : labelHeight);
+}
+
+function getIconSize({ width, height }: Size): number {
+  if (width < 40 || height < 76) return 0;
+  return Math.min(width, height) >= 90 ? 24 : 18;
 }
