@@ -13,7 +13,7 @@ const MAX_TIMER_LATENESS_MS = 2000;
 /** Sends one list of cue sends at a time. Starting a list cancels the rest of the previous one. */
 export interface CueSender {
   sendCue: (cue: Cue) => void;
-  /** Returns false if a send without a delay was dropped. */
+  /** Returns false if there is no working link. */
   sendTestList: (sends: readonly DelayedSend[]) => boolean;
   /** The Note Off of a note that is already on belongs to `MidiSender`, so it is still sent. */
   cancelPendingSends: () => void;
@@ -71,17 +71,18 @@ export function createCueSender(midiSender: MidiSender, onAsyncChange: () => voi
     latestSequence.hasFailed = true;
   }
 
-  function startSequence(cueId: string | null, sends: readonly DelayedSend[]): boolean {
+  function startSequence(cueId: string | null, sends: readonly DelayedSend[]): void {
     cancelPendingSends();
-    const sequence: Sequence = { cueId, sends, hasFailed: false, timer: null };
-    latestSequence = sequence;
-    continueSequence(sequence, 0);
-    return !sequence.hasFailed;
+    latestSequence = { cueId, sends, hasFailed: false, timer: null };
+    continueSequence(latestSequence, 0);
   }
 
   return {
     sendCue: (cue) => startSequence(cue.id, listCueSends(cue)),
-    sendTestList: (sends) => startSequence(null, sends),
+    sendTestList(sends) {
+      startSequence(null, sends);
+      return midiSender.canSend();
+    },
     cancelPendingSends,
     hasUndeliveredSends(cue) {
       const sends = listCueSends(cue);

@@ -21,9 +21,9 @@ export function sendPanicMessages(output: ControlOutput, content: ProjectContent
     midiSender.sendMessage(encodeControlChange(channel, SUSTAIN_CC, 0)),
     midiSender.sendMessage(encodeControlChange(channel, ALL_NOTES_OFF_CC, 0)),
   ]);
-  const isSent = sendResults.every(Boolean);
-  if (!isSent) return false;
+  if (!sendResults.every(Boolean)) return false;
 
+  // Otherwise a sustain toggle would show as latched after its CC was reset.
   for (const { id, msgType, number } of content.controls) {
     if (msgType === 'cc' && number === SUSTAIN_CC) stateTable.turnOff(id);
   }
