@@ -5,7 +5,10 @@ import { LOOPBACK_HOST } from '../src/network/addresses';
 import { DEFAULT_OUTPUT_NAME } from '../src/output/outputState';
 import { type Bridge, type BridgeOptions, startBridge } from '../src/startBridge';
 import { createFakeMidiSystem } from './fakeMidiSystem';
+import { type Credentials, requestPairing } from './testClient';
 import { waitUntil } from './waitUntil';
+
+export type TestBridgeOptions = Partial<Omit<BridgeOptions, 'host' | 'configDirectory'>>;
 
 export interface TestBridge extends Bridge {
   configDirectory: string;
@@ -14,6 +17,8 @@ export interface TestBridge extends Bridge {
   /** Waits for a pairing request and presses Allow. */
   allowPairing: () => Promise<void>;
   denyPairing: () => Promise<void>;
+  /** Pairs another client and leaves it disconnected. */
+  pairClient: (client: { clientId: string; clientName?: string }) => Promise<Credentials>;
   removeClient: (clientId: string) => void;
   /** Plugs or unplugs the default output. Resolves once the bridge has detected it. */
   setOutputAvailable: (isAvailable: boolean) => Promise<void>;
@@ -24,9 +29,7 @@ export interface TestBridge extends Bridge {
 }
 
 /** Starts the real bridge in this process, on 127.0.0.1 and paired with the dev credentials. */
-export async function startTestBridge(
-  options: Partial<Omit<BridgeOptions, 'host' | 'configDirectory'>> = {},
-): Promise<TestBridge> {
+export async function startTestBridge(options: TestBridgeOptions = {}): Promise<TestBridge> {
   const configDirectory = await createDevConfigDirectory();
   // A loopback port, as on Windows, because a virtual port cannot be unplugged.
   const midiSystem = createFakeMidiSystem({ supportsVirtualPorts: false });
@@ -61,6 +64,14 @@ export async function startTestBridge(
     runCommand: (command) => bridge.runCommand(command),
     allowPairing: () => answerPairing(true),
     denyPairing: () => answerPairing(false),
+    async pairClient(identity) {
+      const client = await requestPairing(bridge.port, identity);
+      await answerPairing(true);
+      const { secret } = await client.waitForMessage('paired');
+      client.webSocket.close();
+      await client.waitForCloseCode();
+      return { clientId: identity.clientId, secret };
+    },
     removeClient: (clientId) => bridge.runCommand({ type: 'removeDevice', clientId }),
     async setOutputAvailable(isAvailable) {
       if (isAvailable) midiSystem.plugDevice(DEFAULT_OUTPUT_NAME);

@@ -1,10 +1,8 @@
+import type { ProblemText } from '../ProblemText';
 import type { ConfigProblem } from './configFile';
 
 /** Returns the text that the window and the terminal show for `problem`. */
-export function describeConfigProblem({ kind, filePath }: ConfigProblem): {
-  title: string;
-  advice: string;
-} {
+export function describeConfigProblem({ kind, filePath }: ConfigProblem): ProblemText {
   switch (kind) {
     case 'corrupt':
       return {

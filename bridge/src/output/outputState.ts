@@ -1,3 +1,5 @@
+import type { ProblemText } from '../ProblemText';
+
 /** The bridge's virtual port. On Windows, which has none, it selects a loopback port of this name. */
 export const DEFAULT_OUTPUT_NAME = 'Cuelight';
 
@@ -12,10 +14,7 @@ export interface OutputState {
 }
 
 /** Returns the text that the window and the terminal show, or null if the output is open. */
-export function describeOutputProblem({
-  status,
-  selectedName,
-}: OutputState): { title: string; advice: string } | null {
+export function describeOutputProblem({ status, selectedName }: OutputState): ProblemText | null {
   switch (status) {
     case 'open':
       return null;

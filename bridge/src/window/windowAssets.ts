@@ -9,11 +9,12 @@ const CONTENT_TYPES_BY_FILE_NAME = new Map([
   ['index.html', 'text/html; charset=utf-8'],
   ['main.js', 'text/javascript; charset=utf-8'],
   ['styles.css', 'text/css; charset=utf-8'],
-  ['icon.svg', 'image/svg+xml'],
+  ['bridge-icon.png', 'image/png'],
 ]);
 
 const SECURITY_HEADERS = {
-  'Content-Security-Policy': "default-src 'self'; font-src data:; frame-ancestors 'none'",
+  'Content-Security-Policy':
+    "default-src 'self'; img-src 'self' data:; font-src data:; frame-ancestors 'none'",
   // The URL contains the token.
   'Referrer-Policy': 'no-referrer',
   'Cache-Control': 'no-store',

@@ -1,0 +1,15 @@
+import { mdiAlert } from '@mdi/js';
+import type { ReactElement } from 'react';
+
+import type { ProblemText } from '../../src/ProblemText';
+import { Icon } from './Icon';
+import { RowText } from './RowText';
+
+export function ProblemRow({ title, advice }: ProblemText): ReactElement {
+  return (
+    <div className="row padded" role="alert">
+      <Icon path={mdiAlert} color="warning" />
+      <RowText title={title}>{advice}</RowText>
+    </div>
+  );
+}
