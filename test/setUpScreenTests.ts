@@ -15,7 +15,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 64 }),
 }));
 
-jest.mock('expo-glass-effect', () => ({ isGlassEffectAPIAvailable: () => false }));
+jest.mock('expo-glass-effect', () => ({
+  isGlassEffectAPIAvailable: () => false,
+  isLiquidGlassAvailable: () => false,
+}));
 jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-haptics');

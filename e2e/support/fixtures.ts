@@ -4,8 +4,9 @@ import { type BridgeProcess, startBridgeProcess } from '@/bridge/test/startBridg
 
 import { createTouchScreen, type TouchScreen } from './touchScreen';
 
-/** Chromium logs this itself for each attempt to reach a bridge that a test has stopped. */
-const REFUSED_SOCKET_MESSAGE = /^WebSocket connection to .* failed/;
+// Chromium logs each attempt to reach a bridge that a test has stopped, and a development build of
+// Reanimated reports the Reduce Motion setting that scenes turn on.
+const EXPECTED_MESSAGE = /^WebSocket connection to .* failed|^\[Reanimated\] Reduced motion/;
 
 interface Fixtures {
   /** A real bridge process on loopback. Pass its port to `openApp` as `bridgePort`. */
@@ -33,8 +34,7 @@ export const test = baseTest.extend<Fixtures>({
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
       page.on('console', (message) => {
         const isProblem = message.type() === 'error' || message.type() === 'warning';
-        if (isProblem && !REFUSED_SOCKET_MESSAGE.test(message.text()))
-          problems.push(message.text());
+        if (isProblem && !EXPECTED_MESSAGE.test(message.text())) problems.push(message.text());
       });
       await provideFixture(problems);
       expect(problems).toEqual([]);

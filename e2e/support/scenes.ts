@@ -37,7 +37,10 @@ export function listScenes(): Scene[] {
 }
 
 export async function showScene(page: Page, scene: Scene, size: WindowSizeName, theme: SceneTheme) {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.emulateMedia({
+    reducedMotion: 'reduce',
+    colorScheme: theme === 'stage' ? 'dark' : 'light',
+  });
   await scene.show({
     page,
     touchScreen: await createTouchScreen(page),

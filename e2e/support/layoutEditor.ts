@@ -1,0 +1,36 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getCenter, type Finger, type Point, type TouchScreen } from './touchScreen';
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Finds a control on the editor's grid. Its accessible name starts with its label. */
+export function getEditorControl(page: Page, label: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`^${label}, `) });
+}
+
+/** `column` and `row` start at 1, as on screen. */
+export function getEmptyCell(page: Page, column: number, row: number): Locator {
+  return page.getByRole('button', { name: `at column ${column}, row ${row}` });
+}
+
+export async function getBottomRightCorner(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible`);
+  return { x: box.x + box.width, y: box.y + box.height };
+}
+
+/** Moves a finger from `start` to `end` and leaves it down. */
+export async function dragFinger(
+  touchScreen: TouchScreen,
+  start: Locator | Point,
+  end: Locator | Point,
+): Promise<Finger> {
+  const startPoint = 'x' in start ? start : await getCenter(start);
+  const endPoint = 'x' in end ? end : await getCenter(end);
+  const finger = await touchScreen.press(startPoint);
+  await finger.moveBy({ x: endPoint.x - startPoint.x, y: endPoint.y - startPoint.y });
+  return finger;
+}

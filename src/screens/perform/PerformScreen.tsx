@@ -1,0 +1,72 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Screen } from '@/src/components/Screen';
+import { SplitView } from '@/src/components/SplitView';
+import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
+import { useWindowLayout } from '@/src/hooks/useWindowLayout';
+import { usePerformStore } from '@/src/runtime/projectContext';
+import { LayoutEditor } from '@/src/screens/layout-editor/LayoutEditor';
+
+import { PedalListener } from './PedalListener';
+import { getPerformLayout, SIDEBAR_WIDTH } from './performLayout';
+import { SearchSheet } from './setlist/SearchSheet';
+import { SetlistSheet } from './setlist/SetlistSheet';
+import { SetlistSidebar } from './setlist/SetlistSidebar';
+import { StagePane } from './StagePane';
+
+export function PerformScreen(): ReactElement {
+  const isEditing = usePerformStore((state) => state.isEditing);
+  const isLocked = usePerformStore((state) => state.isLocked);
+  const setEditing = usePerformStore((state) => state.setEditing);
+  const releaseHeldControls = usePerformStore((state) => state.releaseHeldControls);
+  const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'setlist' | 'search' | null>(null);
+  const isFocused = useIsFocused();
+  const windowLayout = useWindowLayout();
+  const isSidebarVisible = windowLayout.isSplit && !isSidebarCollapsed;
+  const layout = getPerformLayout(useWindowDimensions().width, windowLayout, isSidebarVisible);
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // The back button leaves edit mode, and does nothing while the stage is locked.
+  useAndroidBackButton(() => setEditing(false), isFocused && (isEditing || isLocked));
+  useEffect(() => {
+    if (!isFocused) releaseHeldControls();
+  }, [isFocused, releaseHeldControls]);
+
+  const openSetlist = isSidebarVisible ? null : () => setOpenSheet('setlist');
+  const openSearch = (): void => setOpenSheet('search');
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <Screen avoidsKeyboard={isEditing}>
+      <SplitView
+        sidebar={windowLayout.isSplit ? <SetlistSidebar onSearch={openSearch} /> : null}
+        sidebarWidth={SIDEBAR_WIDTH}
+        isCollapsed={isSidebarCollapsed}
+      >
+        {isEditing ? (
+          <LayoutEditor
+            isWide={layout === 'wide'}
+            onDone={() => setEditing(false)}
+            onOpenSetlist={openSetlist}
+          />
+        ) : (
+          <StagePane
+            layout={layout}
+            onToggleSidebar={
+              windowLayout.isSplit ? () => setIsSidebarCollapsed(!isSidebarCollapsed) : null
+            }
+            onOpenSetlist={openSetlist}
+            onSearch={openSearch}
+          />
+        )}
+      </SplitView>
+      {openSheet === 'setlist' && <SetlistSheet onSearch={openSearch} onClose={closeSheet} />}
+      {openSheet === 'search' && <SearchSheet onClose={closeSheet} />}
+      {isFocused && !isEditing && openSheet !== 'search' && <PedalListener />}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { Button, IconButton } from '@/src/components/Button';
+import { MenuButton, type MenuItem } from '@/src/components/overlays/MenuButton';
+import { useNoticeStore } from '@/src/runtime/appContext';
+import { usePerformStore } from '@/src/runtime/projectContext';
+import { playImpactHaptic } from '@/src/services/haptics';
+
+import type { PerformLayout } from '../performLayout';
+import { UnlockButton } from './UnlockButton';
+
+interface ModeButtonsProps {
+  layout: PerformLayout;
+  onSearch: () => void;
+}
+
+/** Lock and Edit. What does not fit the bar moves into a menu. */
+export function ModeButtons({ layout, onSearch }: ModeButtonsProps): ReactElement {
+  const isLocked = usePerformStore((state) => state.isLocked);
+  const setLocked = usePerformStore((state) => state.setLocked);
+  const setEditing = usePerformStore((state) => state.setEditing);
+  const showNotice = useNoticeStore((state) => state.showNotice);
+
+  function showUnlockHint(): void {
+    showNotice('Locked. Press and hold the lock to unlock.');
+  }
+
+  function lockStage(): void {
+    setLocked(true);
+    showUnlockHint();
+    playImpactHaptic();
+  }
+
+  function unlockStage(): void {
+    setLocked(false);
+    showNotice('Unlocked.');
+    playImpactHaptic();
+  }
+
+  if (isLocked)
+    return (
+      <UnlockButton hasLabel={layout !== 'short'} onUnlock={unlockStage} onTap={showUnlockHint} />
+    );
+
+  const search: MenuItem = { label: 'Search setlist', icon: 'magnify', onPress: onSearch };
+  const lock: MenuItem = {
+    label: 'Lock the stage',
+    icon: 'lock-open-variant-outline',
+    onPress: lockStage,
+  };
+  const edit: MenuItem = { label: 'Edit', icon: 'pencil-outline', onPress: () => setEditing(true) };
+
+  if (layout === 'short') return <MenuButton label="More" items={[search, lock, edit]} />;
+  return (
+    <>
+      {layout === 'wide' ? (
+        <IconButton {...lock} />
+      ) : (
+        <MenuButton label="More" items={[search, lock]} />
+      )}
+      <Button
+        label={edit.label}
+        size={layout === 'wide' ? 'regular' : 'small'}
+        onPress={edit.onPress}
+      />
+    </>
+  );
+}

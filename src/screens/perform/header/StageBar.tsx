@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackButton } from '@/src/components/BackButton';
+import { IconButton } from '@/src/components/Button';
+import { usePerformStore } from '@/src/runtime/projectContext';
+import { ConnectionBadge } from '@/src/screens/connection/ConnectionBadge';
+
+import type { PerformLayout } from '../performLayout';
+import { CueStepButtons } from './CueStepButtons';
+import { InlineCueHeader } from './InlineCueHeader';
+import { ModeButtons } from './ModeButtons';
+import { PanicButton } from './PanicButton';
+
+export interface StageBarProps {
+  layout: PerformLayout;
+  /** Null where the window has no sidebar. */
+  onToggleSidebar: (() => void) | null;
+  /** Null while the sidebar shows the setlist. */
+  onOpenSetlist: (() => void) | null;
+  onSearch: () => void;
+}
+
+/** The top row of the Perform screen. */
+export function StageBar({
+  layout,
+  onToggleSidebar,
+  onOpenSetlist,
+  onSearch,
+}: StageBarProps): ReactElement {
+  const isLocked = usePerformStore((state) => state.isLocked);
+
+  return (
+    <View style={[styles.bar, layout === 'wide' && styles.wideBar]}>
+      {onToggleSidebar && (
+        <IconButton
+          icon="dock-left"
+          label={onOpenSetlist ? 'Show setlist' : 'Hide setlist'}
+          onPress={onToggleSidebar}
+        />
+      )}
+      {!onToggleSidebar && !isLocked && <BackButton />}
+      {layout === 'short' && <InlineCueHeader onOpenSetlist={onOpenSetlist} />}
+      <View style={[styles.badge, layout === 'narrow' && styles.spacer]}>
+        <ConnectionBadge isMultiTouch />
+      </View>
+      <PanicButton size={layout === 'wide' ? 'regular' : 'small'} />
+      <ModeButtons layout={layout} onSearch={onSearch} />
+      {layout === 'wide' && <View style={styles.spacer} />}
+      {layout !== 'narrow' && <CueStepButtons layout={layout} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wideBar: { gap: 10 },
+  badge: { flexDirection: 'row', flexShrink: 1 },
+  spacer: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { getPerformLayout } from './performLayout';
+
+const split = { isSplit: true, isShort: false };
+
+test.each([
+  ['a tablet in landscape', 'wide', 1194, split, true],
+  ['a tablet in portrait', 'narrow', 834, split, true],
+  ['a tablet in portrait without its sidebar', 'wide', 834, split, false],
+  ['a phone in portrait', 'narrow', 390, { isSplit: false, isShort: false }, false],
+  ['a phone in landscape', 'short', 844, { isSplit: false, isShort: true }, false],
+])(
+  '%s has the %s layout',
+  (_device, expectedLayout, windowWidth, windowLayout, isSidebarVisible) => {
+    expect(getPerformLayout(windowWidth, windowLayout, isSidebarVisible)).toBe(expectedLayout);
+  },
+);
