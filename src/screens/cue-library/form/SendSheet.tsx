@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/src/components/Button';
+import { FormScrollView } from '@/src/components/FormScrollView';
+import { ListRow } from '@/src/components/ListRow';
+import { ListSection } from '@/src/components/ListSection';
+import { Sheet } from '@/src/components/overlays/Sheet';
+import { SegmentedControl, type SegmentOption } from '@/src/components/SegmentedControl';
+import { createCueSend } from '@/src/project/cues/sendList';
+import type { CueSendType } from '@/src/project/types';
+
+import { SendFields, type SendFieldsProps } from './SendFields';
+
+const TYPE_OPTIONS: readonly SegmentOption<CueSendType>[] = [
+  { value: 'programChange', label: 'Program Change' },
+  { value: 'cc', label: 'CC' },
+  { value: 'note', label: 'Note' },
+];
+
+interface SendSheetProps extends SendFieldsProps {
+  index: number;
+  sendCount: number;
+  onMove: (toIndex: number) => void;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+/** Edits one message of the list. Each change goes straight into the cue form. */
+export function SendSheet({
+  send,
+  index,
+  sendCount,
+  onChange,
+  onMove,
+  onRemove,
+  onClose,
+}: SendSheetProps): ReactElement {
+  return (
+    <Sheet
+      title={`Message ${index + 1} of ${sendCount}`}
+      isFullHeight
+      maxWidth={520}
+      onClose={onClose}
+      left={
+        <IconButton
+          icon="trash-can-outline"
+          label="Remove message"
+          color="danger"
+          onPress={onRemove}
+        />
+      }
+      right={<IconButton icon="check" label="Done" variant="filled" onPress={onClose} />}
+    >
+      <FormScrollView>
+        <SegmentedControl
+          label="Message type"
+          options={TYPE_OPTIONS}
+          value={send.type}
+          onChange={(type) => onChange({ ...send, ...createCueSend(type, send.channel) })}
+        />
+        <SendFields key={send.type} send={send} onChange={onChange} />
+        {sendCount > 1 && (
+          <ListSection>
+            <ListRow title="Order">
+              <IconButton
+                icon="arrow-up"
+                label="Send earlier"
+                variant="plain"
+                disabled={index === 0}
+                onPress={() => onMove(index - 1)}
+              />
+              <IconButton
+                icon="arrow-down"
+                label="Send later"
+                variant="plain"
+                disabled={index === sendCount - 1}
+                onPress={() => onMove(index + 1)}
+              />
+            </ListRow>
+          </ListSection>
+        )}
+      </FormScrollView>
+    </Sheet>
+  );
+}
