@@ -109,6 +109,32 @@ test('a delayed send whose timer was paused for a minute is dropped', async () =
   expect(getState().hasUndeliveredCueSends).toBe(true);
 });
 
+test('the rest of a cue whose start was not sent does not follow a reconnect', async () => {
+  const { getState, transport, restoreLink, takeMessages } = await createPerformFixture({
+    cues: createCues([PROGRAM, DELAYED_CC]),
+  });
+  transport.dropConnection();
+  getState().selectCue('song');
+
+  await restoreLink();
+  jest.advanceTimersByTime(100);
+
+  expect(takeMessages()).toEqual([]);
+});
+
+test('every message of a cue is logged as not sent while the link is down', async () => {
+  const { getState, transport, connection } = await createPerformFixture({
+    cues: createCues([PROGRAM, DELAYED_CC]),
+  });
+  transport.dropConnection();
+
+  getState().selectCue('song');
+  jest.advanceTimersByTime(100);
+
+  const { entries } = connection.messageLogStore.getState();
+  expect(entries.map(({ status }) => status)).toEqual(['notSent', 'notSent']);
+});
+
 describe('hasUndeliveredCueSends', () => {
   test.each([
     [true, [PROGRAM]],

@@ -54,7 +54,9 @@ export function createCueSender(midiSender: MidiSender, onAsyncChange: () => voi
     const deadline = performance.now() + send.delayMs + MAX_TIMER_LATENESS_MS;
     sequence.timer = setTimeout(() => {
       sequence.timer = null;
-      if (performance.now() > deadline) {
+      // After a reconnect, the rest of a cue whose start was lost would act on the wrong patch.
+      const hasLostStart = sequence.hasFailed && midiSender.canSend();
+      if (hasLostStart || performance.now() > deadline) {
         sequence.hasFailed = true;
       } else {
         sendNow(sequence, send);
