@@ -3,21 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import type { MidiSender } from '@/src/midi/MidiSender';
 import type { ProjectStore } from '@/src/project/projectStore';
 import type { DeviceState, DeviceStateWriter, ProjectContent } from '@/src/project/types';
-import { getVisibleControls } from '@/src/project/visibleControls';
 import type { AppLifecycle } from '@/src/services/Services';
 
 import { createControlActions } from './controlActions';
-import type { ControlOutput } from './controlOutput';
-import { createControlStateTable } from './controlStateTable';
-import { createControlSurface } from './controlSurface';
 import { createCueActions } from './cueActions';
-import { findCue } from './cueNavigation';
-import { type CueSelection, getInitialSelection, getSelectionAfterEdit } from './cueSelection';
-import { createCueSender } from './cueSender';
-import type { PerformContext } from './performContext';
+import { getInitialSelection, getSelectionAfterEdit } from './cueSelection';
+import { createPerformContext, type PerformContext } from './performContext';
 import { createStageActions } from './stageActions';
 import { releaseRemappedNotes } from './sustainedNotes';
-import type { PerformState, PerformStatus, PerformStore } from './types';
+import type { PerformState, PerformStore } from './types';
 
 interface PerformSessionOptions {
   projectStore: ProjectStore;
@@ -36,24 +30,17 @@ export interface PerformSession {
 /** Starts the runtime state of the open project from `deviceState`. It sends no MIDI message. */
 export function startPerformSession(options: PerformSessionOptions): PerformSession {
   const { projectStore, midiSender, deviceState, deviceStateWriter, appLifecycle } = options;
-  const stateTable = createControlStateTable(deviceState, deviceStateWriter);
-  const output: ControlOutput = { midiSender, stateTable, onAsyncChange: publishStatus };
-  const surface = createControlSurface(output);
-  const cueSender = createCueSender(midiSender, publishStatus);
   let isDisposed = false;
-
-  const context: PerformContext = {
-    output,
-    surface,
-    cueSender,
-    getContent,
+  const context: PerformContext = createPerformContext({
+    midiSender,
+    deviceState,
+    deviceStateWriter,
+    getContent: () => projectStore.getState().content,
     getStatus: () => performStore.getState(),
+    setStatus: (changes) => performStore.setState(changes),
     isDisposed: () => isDisposed,
-    publishStatus,
-    applySelection,
-    stopSending,
-  };
-  const initialSelection = getInitialSelection(getContent(), deviceState.currentCueId);
+  });
+  const initialSelection = getInitialSelection(context.getContent(), deviceState.currentCueId);
   const performStore = createStore<PerformState>(() => ({
     ...initialSelection,
     hasUndeliveredCueSends: false,
@@ -64,70 +51,47 @@ export function startPerformSession(options: PerformSessionOptions): PerformSess
     ...createCueActions(context),
     ...createStageActions(context),
   }));
+  context.applySelection(initialSelection);
 
-  function getContent(): ProjectContent {
-    return projectStore.getState().content;
-  }
-
-  function publishStatus(changes: Partial<PerformStatus> = {}): void {
-    const { currentCueId } = { ...performStore.getState(), ...changes };
-    const currentCue = findCue(getContent().cues, currentCueId);
-    performStore.setState({
-      ...changes,
-      controlStates: surface.getVisibleStates(),
-      hasUndeliveredCueSends: currentCue !== null && cueSender.hasUndeliveredSends(currentCue),
-    });
-  }
-
-  function applySelection(selection: CueSelection): void {
-    const { currentCueId } = selection;
-    surface.showControls(getVisibleControls(getContent(), currentCueId));
-    if (currentCueId !== performStore.getState().currentCueId) {
-      deviceStateWriter.saveCurrentCue(currentCueId);
-    }
-    publishStatus(selection);
-  }
-
-  function stopSending(): void {
-    cueSender.cancelPendingSends();
-    surface.releaseHeldControls();
-  }
-
-  function handleInterruption(): void {
-    stopSending();
-    publishStatus();
-  }
-
-  function handleEdit(previousContent: ProjectContent, content: ProjectContent): void {
-    const status = performStore.getState();
-    const selection = getSelectionAfterEdit(status, previousContent, content);
-    if (selection.currentCueId !== status.currentCueId) cueSender.cancelPendingSends();
-    if (content.controls !== previousContent.controls) {
-      // A press and a trailing fader value still have the mapping from before the edit.
-      surface.releaseHeldControls();
-      releaseRemappedNotes(output, previousContent.controls, content.controls);
-    }
-    applySelection(selection);
-  }
-
-  applySelection(initialSelection);
   const subscriptions = [
-    projectStore.subscribe(({ content }, previous) => handleEdit(previous.content, content)),
-    midiSender.onBeforeDisconnect(handleInterruption),
+    projectStore.subscribe((state, previousState) =>
+      handleEdit(context, previousState.content, state.content),
+    ),
+    midiSender.onBeforeDisconnect(() => handleInterruption(context)),
     appLifecycle.onActiveChange((isActive) => {
-      if (!isActive) handleInterruption();
+      if (!isActive) handleInterruption(context);
     }),
   ];
 
   return {
     performStore,
     dispose() {
-      if (isDisposed) return;
       isDisposed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      cueSender.cancelPendingSends();
-      surface.releaseLeavingControls(() => true);
-      publishStatus();
+      context.cueSender.cancelPendingSends();
+      context.surface.releaseLeavingControls(() => true);
+      context.publishStatus();
     },
   };
+}
+
+function handleInterruption({ stopSending, publishStatus }: PerformContext): void {
+  stopSending();
+  publishStatus();
+}
+
+function handleEdit(
+  { output, surface, cueSender, getStatus, applySelection }: PerformContext,
+  previousContent: ProjectContent,
+  content: ProjectContent,
+): void {
+  const status = getStatus();
+  const selection = getSelectionAfterEdit(status, previousContent, content);
+  if (selection.currentCueId !== status.currentCueId) cueSender.cancelPendingSends();
+  if (content.controls !== previousContent.controls) {
+    // A press and a trailing fader value still have the mapping from before the edit.
+    surface.releaseHeldControls();
+    releaseRemappedNotes(output, previousContent.controls, content.controls);
+  }
+  applySelection(selection);
 }

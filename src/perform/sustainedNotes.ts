@@ -36,13 +36,9 @@ export function releaseRemappedNotes(
   const controlsById = new Map(controls.map((control) => [control.id, control]));
   for (const previousControl of candidates) {
     const control = controlsById.get(previousControl.id);
-    if (control && hasSameMapping(control, previousControl)) continue;
+    if (control && getAddressKey(control) === getAddressKey(previousControl)) continue;
     releaseSustainedNotes(output, [previousControl]);
     // A CC control that became a Note control has not turned its note on.
     if (control?.msgType === 'note') output.stateTable.turnOff(control.id);
   }
-}
-
-function hasSameMapping(first: Control, second: Control): boolean {
-  return first.kind === second.kind && getAddressKey(first) === getAddressKey(second);
 }
