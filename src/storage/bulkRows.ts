@@ -66,8 +66,10 @@ export function updateRows<Row>(
 
 /** Returns a SELECT of the rows in its one parameter, which `serializeRows` produces. */
 export function formatRowSource<Row>(table: Table<Row>): string {
-  const fields = listColumnNames(table).map((name, index) => `item.value ->> ${index} AS ${name}`);
-  return `SELECT ${fields.join()} FROM json_each(?) AS item`;
+  const fields = listColumnNames(table).map((name, index) => `fields ->> '$[${index}]' AS ${name}`);
+  // Materialising each row as JSONB parses it once, instead of once for every column.
+  return `WITH items AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+    SELECT ${fields.join()} FROM items`;
 }
 
 export function serializeRows<Row>(table: Table<Row>, rows: readonly Row[]): string {

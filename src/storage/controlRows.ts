@@ -2,11 +2,16 @@ import type { Control, ControlState } from '@/src/project/types';
 
 import { selectRows, type Table, updateRows, upsertRows } from './bulkRows';
 import type { Database } from './Database';
+import { indexDifferingRows } from './rowDiff';
 
 /** `sortKeys[index]` is the stored order of `controls[index]`. Deletions leave gaps. */
 export interface OrderedControls {
   readonly controls: readonly Control[];
   readonly sortKeys: readonly number[];
+}
+
+interface SortableControl extends Control {
+  readonly sortKey: number;
 }
 
 const CONTROLS: Table<Control> = {
@@ -35,7 +40,7 @@ const CONTROLS: Table<Control> = {
   },
 };
 
-const SORTABLE_CONTROLS: Table<Control & { sortKey: number }> = {
+const SORTABLE_CONTROLS: Table<SortableControl> = {
   ...CONTROLS,
   columns: { ...CONTROLS.columns, sortKey: 'scalar' },
 };
@@ -80,18 +85,19 @@ export async function writeChangedControls(
   controls: readonly Control[],
 ): Promise<readonly number[]> {
   if (controls === saved.controls) return saved.sortKeys;
-  const savedIndexes = new Map(saved.controls.map(({ id }, index) => [id, index]));
+  const savedIndexes = indexDifferingRows(saved.controls, controls);
   const sortKeys: number[] = [];
-  const changedRows = [];
-  for (const control of controls) {
-    const savedIndex = savedIndexes.get(control.id) ?? -1;
+  const changedRows: SortableControl[] = [];
+  controls.forEach((control, index) => {
+    const hasSameIndex = control === saved.controls[index];
+    const savedIndex = hasSameIndex ? index : (savedIndexes.get(control.id) ?? -1);
     const savedSortKey = saved.sortKeys[savedIndex];
     const sortKey = Math.max(savedSortKey ?? 0, (sortKeys.at(-1) ?? -1) + 1);
     sortKeys.push(sortKey);
     if (control !== saved.controls[savedIndex] || sortKey !== savedSortKey) {
       changedRows.push({ ...control, sortKey });
     }
-  }
+  });
   await upsertRows(database, SORTABLE_CONTROLS, changedRows);
   return sortKeys;
 }

@@ -5,12 +5,8 @@ import { selectControlStates, updateControlStates } from './controlRows';
 import type { Database } from './Database';
 import { runTransaction } from './databaseQueue';
 import type { ProjectRecord } from './projectRows';
-import {
-  readSavedProject,
-  type SavedProject,
-  subtractIds,
-  updateSavedProject,
-} from './savedProject';
+import { subtractIds } from './rowDiff';
+import { readSavedProject, type SavedProject, updateSavedProject } from './savedProject';
 
 /** The latest state of a project, held in memory while it is open or has unsaved changes. */
 export interface Draft {

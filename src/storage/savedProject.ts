@@ -10,6 +10,7 @@ import {
 import { selectCues, writeChangedCues } from './cueRows';
 import type { Database } from './Database';
 import { insertProjectRow, type ProjectRecord, updateProjectRow } from './projectRows';
+import { subtractIds } from './rowDiff';
 import type { InsertOptions } from './types';
 
 /** A project exactly as the database holds it: the baseline for the next write. */
@@ -54,16 +55,6 @@ export async function updateSavedProject(
   await deleteRows(database, 'controls', project.id, subtractIds(saved.content.controls, controls));
   await deleteRows(database, 'cues', project.id, subtractIds(saved.content.cues, cues));
   return { ...updated, controlSortKeys };
-}
-
-/** Returns the ids that are in `rows` and not in `otherRows`. */
-export function subtractIds<Row extends { id: string }>(
-  rows: readonly Row[],
-  otherRows: readonly Row[],
-): string[] {
-  if (rows === otherRows) return [];
-  const otherIds = new Set(otherRows.map(({ id }) => id));
-  return rows.map(({ id }) => id).filter((id) => !otherIds.has(id));
 }
 
 async function deleteRows(
