@@ -45,7 +45,7 @@ export function createSyncRepository(context: StorageContext, autosave: Autosave
 
     mergeProject: (projectId, merge) =>
       enqueueTask(async (database) => {
-        if (drafts.has(projectId)) return false;
+        if (drafts.has(projectId)) return;
         const saved = await findSavedProject(database, projectId);
         const { merged, conflictCopy } = merge(saved);
         await runTransaction(database, async () => {
@@ -53,7 +53,6 @@ export function createSyncRepository(context: StorageContext, autosave: Autosave
           await saveMergedProject(database, saved, merged);
         });
         context.listChanges.emit();
-        return true;
       }),
   };
 }

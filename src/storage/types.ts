@@ -93,12 +93,12 @@ export interface SyncRepository {
   readVersionedContent: (projectId: string) => Promise<VersionedContent | null>;
   /**
    * Saves the result of `merge` in one transaction, restoring the project if it was deleted.
-   * Returns false and changes nothing while the project is open or has unsaved edits.
+   * Changes nothing while the project is open or has unsaved edits.
    */
   mergeProject: (
     projectId: string,
     merge: (local: VersionedContent | null) => MergeResult,
-  ) => Promise<boolean>;
+  ) => Promise<void>;
   listOpenProjectIds: () => string[];
   /** `listener` runs when there may be something new to upload. */
   onLocalEdit: (listener: () => void) => Unsubscribe;

@@ -51,14 +51,19 @@ function mayBeOwnUpload({ lastUploads }: InspectionContext, file: SyncFile): boo
 
 async function inspectText(context: InspectionContext, text: string): Promise<Inspection> {
   const ownUpload = Array.from(context.lastUploads.values()).find((upload) => upload.text === text);
-  if (ownUpload) return { description: { kind: 'project', header: ownUpload.header } };
+  if (ownUpload && !context.needsContent(ownUpload.header)) {
+    return { description: { kind: 'project', header: ownUpload.header } };
+  }
   if (context.isProjectOpen()) return skipFile('projectOpen');
   try {
-    const parsed = await parseSyncFile(text);
+    const parsed = await parseSyncFile(text, () => {
+      if (context.isProjectOpen()) throw new Error('a project was opened during validation');
+    });
     if (!parsed) return { description: { kind: 'export' } };
     const header = { projectId: parsed.content.project.id, version: parsed.version };
     return { description: { kind: 'project', header }, content: parsed.content };
   } catch (error) {
+    if (context.isProjectOpen()) return skipFile('projectOpen');
     return skipFile(error instanceof NewerSchemaError ? 'newerFile' : 'unreadableFile');
   }
 }

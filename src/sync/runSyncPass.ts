@@ -41,7 +41,11 @@ export async function runSyncPass(context: SyncPassContext): Promise<SyncWait | 
   }
 
   if (!areEditsSaved) return { reason: 'storageFailed', fileName: null };
-  return listing.skippedFiles[0] ?? findRemainingWork(context, localState, listing);
+  // A wait that ends by itself comes first, because it is the one that schedules a retry.
+  const { skippedFiles } = listing;
+  const skippedFile =
+    skippedFiles.find(({ reason }) => reason === 'downloading') ?? skippedFiles[0];
+  return findRemainingWork(context, localState, listing) ?? skippedFile ?? null;
 }
 
 async function readLocalState(syncRepository: SyncRepository): Promise<LocalState> {

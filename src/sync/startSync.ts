@@ -49,10 +49,8 @@ export function startSync({ services, storage, settingsStore }: SyncOptions): Sy
     syncRepository.onLocalEdit(() => scheduleSync(UPLOAD_DELAY_MS)),
     syncRepository.onProjectClose(requestSync),
     services.networkMonitor.onNetworkAvailable(requestSync),
-    services.appLifecycle.onActiveChange((isActive) => {
-      // Timers stop in the background, so a scheduled sync runs on the way out.
-      if (isActive || syncTimer !== undefined) requestSync();
-    }),
+    // Also on leaving the foreground, because a scheduled sync would not run in the background.
+    services.appLifecycle.onActiveChange(requestSync),
     settingsStore.subscribe(({ settings }, previous) => {
       if (settings.isCloudSyncEnabled !== previous.settings.isCloudSyncEnabled) requestSync();
     }),

@@ -19,8 +19,14 @@ export function serializeSyncFile({ content, version }: VersionedContent): strin
   );
 }
 
-/** Returns null for a plain export file. Rejects with an `ImportError` if `text` is invalid. */
-export async function parseSyncFile(text: string): Promise<VersionedContent | null> {
+/**
+ * Returns null for a plain export file. Rejects with an `ImportError` if `text` is invalid.
+ * `onBatch` runs between batches of rows, and can throw to stop the validation.
+ */
+export async function parseSyncFile(
+  text: string,
+  onBatch: () => void,
+): Promise<VersionedContent | null> {
   const json = parseProjectJson(text);
   const { versionVector, contentVector = versionVector } = json;
   if (versionVector === undefined) return null;
@@ -31,7 +37,7 @@ export async function parseSyncFile(text: string): Promise<VersionedContent | nu
   ) {
     throw new ImportError('The file’s versionVector is damaged.');
   }
-  const content = await validateProjectJson(json);
+  const content = await validateProjectJson(json, onBatch);
   const { updatedAt } = content.project;
   return { content, version: { versionVector, contentVector, updatedAt } };
 }
