@@ -1,8 +1,10 @@
+import type { ProjectContent } from '@/src/project/types';
 import { startSync } from '@/src/sync/startSync';
 import type { SyncFolder } from '@/src/sync/SyncFolder';
 import type { SyncState } from '@/src/sync/types';
 
 import { createFakeNetworkMonitor } from './fakeDevice';
+import { createFakeSyncFolder } from './fakeSyncFolder';
 import { createStorageServices, openStorageFixture } from './storageFixture';
 
 export type SyncDevice = Awaited<ReturnType<typeof launchSyncDevice>>;
@@ -31,4 +33,17 @@ export async function launchSyncDevice(
 
   await syncNow();
   return { ...fixture, networkMonitor, syncStore, syncNow, quitApp };
+}
+
+/** Returns two devices on one drive that are both up to date with `content`. */
+export async function launchSyncedPair(content: ProjectContent) {
+  const syncDirectory = createFakeSyncFolder();
+  const tablet = await launchSyncDevice(syncDirectory);
+  await tablet.repository.insertProject(content);
+  await tablet.syncNow();
+  const phone = await launchSyncDevice(syncDirectory);
+  const [initialFile] = syncDirectory.getFiles();
+  if (!initialFile) throw new Error(`project ${content.project.id} was not uploaded`);
+  syncDirectory.operations.length = 0;
+  return { syncDirectory, tablet, phone, initialFile };
 }
