@@ -54,7 +54,8 @@ export function StageBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  wideBar: { gap: 10 },
+  // Previous and Next are taller than the other buttons, which stay level with the sidebar's.
+  wideBar: { marginTop: -6, gap: 10 },
   badge: { flexDirection: 'row', flexShrink: 1 },
   spacer: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useTheme } from '@/src/theme/useTheme';
 
 import { getControlColors, UNDELIVERED_COLOR } from './controlColors';
 import { ControlLabel } from './ControlLabel';
-import { getFaderLayout } from './faderLayout';
+import { getFaderLayout, HEADER_ROW_PADDING } from './faderLayout';
 import type { FaceProps } from './PadFace';
 
 interface FaderFaceProps extends FaceProps {
@@ -51,7 +51,7 @@ export function FaderFace({
     />
   );
   const headerStyle = layout.hasHeaderRow
-    ? { height: layout.valueHeight, marginTop: topInset, paddingHorizontal: 1.5 * layout.padding }
+    ? { height: layout.valueHeight, marginTop: topInset, paddingHorizontal: HEADER_ROW_PADDING }
     : { height: Math.max(layout.valueHeight, topInset) };
 
   return (

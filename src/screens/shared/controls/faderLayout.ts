@@ -4,6 +4,7 @@ import { clampToRange } from '@/src/utils/numberRange';
 
 import { fitLabel, type LabelFit } from './fitLabel';
 
+export const HEADER_ROW_PADDING = 7;
 /** The width of three bold tabular digits. */
 const VALUE_WIDTH_EM = 2;
 /** A narrower horizontal fader stacks its value and label, as a vertical one does. */
@@ -37,7 +38,7 @@ export function getFaderLayout(
     const rowHeight = clampToRange(height * 0.36, { min: 16, max: 40 });
     const valueFontSize = Math.min(rowHeight * 0.66, width / 5);
     const labelBox = {
-      width: innerWidth - 4 * padding - valueFontSize * VALUE_WIDTH_EM,
+      width: innerWidth - 2 * HEADER_ROW_PADDING - valueFontSize * VALUE_WIDTH_EM,
       height: rowHeight,
     };
     const labelFit = fitLabel(

@@ -43,7 +43,9 @@ function arrangePadContent(
   const isLarge = kind === 'button';
   const padding = clampToRange((width - 30) * 0.08, { min: 1, max: 14 });
   const gap = clampToRange(shortSide * (isRow ? 0.1 : 0.05), { min: 2, max: 12 });
-  const preferredIconSize = clampToRange(shortSide * 0.3, { min: 22, max: isLarge ? 52 : 32 });
+  const preferredIconSize = isLarge
+    ? clampToRange(shortSide * 0.4, { min: 22, max: 56 })
+    : clampToRange(shortSide * 0.3, { min: 22, max: 32 });
   const iconSize = hasIcon ? Math.round(Math.min(preferredIconSize, shortSide - 4)) : 0;
   const maxFontSize = isRow
     ? clampToRange(shortSide * 0.3, { min: 13, max: 19 })
