@@ -79,6 +79,7 @@ describe('parseProjectFile', () => {
         'controls.2.latched': true,
       }),
     ],
+    ['a UTC offset', editFixture({ 'project.updatedAt': '2026-01-01T17:30:00+05:30' })],
     ['gaps between positions', editFixture({ 'cues.0.position': 1, 'cues.1.position': 5 })],
     ['the order of cues', editFixture({ cues: JSON.parse(VERSION_1_TEXT).cues.reverse() })],
     ['a missing nullable field', editFixture({ 'cues.1.notes': undefined })],

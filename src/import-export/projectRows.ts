@@ -45,7 +45,12 @@ function normalizeKeySpelling(cue: unknown): unknown {
 }
 
 export function parseProjectRow(input: unknown): Project {
-  return createRowParser<Project>(PROJECT_SCHEMAS, PROJECT_DEFAULTS)(input, 'The project');
+  const project = createRowParser<Project>(PROJECT_SCHEMAS, PROJECT_DEFAULTS)(input, 'The project');
+  return {
+    ...project,
+    createdAt: new Date(project.createdAt).toISOString(),
+    updatedAt: new Date(project.updatedAt).toISOString(),
+  };
 }
 
 export function createCueParser(): (input: unknown, index: number) => Cue {
