@@ -1,6 +1,6 @@
 import type { FileExchange, ReadableFile } from '@/src/services/Services';
 
-/** Picks with the browser's file chooser, opens `blob:` and `data:` URLs, and shares by download. */
+/** Picks with the browser's file chooser, opens same-origin URLs, and shares by download. */
 export function createPreviewFileExchange(): FileExchange {
   return { pickFile, openFile, shareFile };
 }
@@ -27,7 +27,9 @@ function pickFile(): Promise<ReadableFile | null> {
 }
 
 async function openFile(url: string): Promise<ReadableFile> {
-  if (!/^(blob|data):/.test(url)) throw new Error(`url must be a blob: or data: URL, got ${url}`);
+  if (new URL(url, location.href).origin !== location.origin) {
+    throw new Error(`url must have the origin ${location.origin}, got ${url}`);
+  }
   const response = await fetch(url);
   return createReadableFile('Shared file', await response.blob());
 }

@@ -14,6 +14,8 @@ const WIDTH = 104;
 const HEIGHT = 72;
 const PADDING = 6;
 
+export const THUMBNAIL_ASPECT_RATIO = WIDTH / HEIGHT;
+
 interface GridThumbnailProps {
   grid: GridSize;
   controls: readonly ThumbnailControl[];
@@ -65,5 +67,5 @@ function listEmptyCells({ gridCols, gridRows }: GridSize, color: string): Thumbn
 
 const styles = StyleSheet.create({
   small: { width: WIDTH, height: HEIGHT, borderRadius: RADII.section },
-  large: { width: '100%', aspectRatio: WIDTH / HEIGHT, borderRadius: RADII.control },
+  large: { width: '100%', aspectRatio: THUMBNAIL_ASPECT_RATIO, borderRadius: RADII.control },
 });

@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/useTheme';
 import { formatCount } from '@/src/utils/text';
 
-import { GridThumbnail } from './GridThumbnail';
+import { GridThumbnail, THUMBNAIL_ASPECT_RATIO } from './GridThumbnail';
 
 interface ProjectItemProps {
   project: ProjectSummary;
@@ -80,5 +80,6 @@ const cardStyles = StyleSheet.create({
   item: { marginHorizontal: 10, marginTop: 8, marginBottom: 20 },
   touchTarget: { gap: 10 },
   texts: { paddingLeft: 4, paddingRight: MIN_TOUCH_SIZE, gap: 2 },
-  menu: { position: 'absolute', right: 0, bottom: 0 },
+  // A percentage margin refers to the card's width, so this one equals the thumbnail's height.
+  menu: { position: 'absolute', right: 0, top: 0, marginTop: `${100 / THUMBNAIL_ASPECT_RATIO}%` },
 });

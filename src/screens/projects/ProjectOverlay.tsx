@@ -45,7 +45,7 @@ export function ProjectOverlay({
       return (
         <Dialog
           title={`Delete “${project.name}”?`}
-          message={`This affects this device only. You can restore it from Recently deleted for ${RECENTLY_DELETED_DAY_COUNT} days.`}
+          message={`This affects this device only. It stays in Recently deleted for ${RECENTLY_DELETED_DAY_COUNT} days.`}
           actions={[
             { label: 'Cancel', onPress: onClose },
             { label: 'Delete', kind: 'destructive', onPress: confirmDeletion },

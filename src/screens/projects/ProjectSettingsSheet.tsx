@@ -25,6 +25,8 @@ const TRIGGER_MODE_HINTS: Record<CueTriggerMode, string> = {
   go: 'Tapping a cue only puts it on standby. It is sent when you press GO.',
 };
 
+const GRID_SHRINK_HINT = 'The last row or column must be empty before you remove it.';
+
 interface ProjectSettingsSheetProps {
   project: ProjectSummary;
   onClose: () => void;
@@ -58,7 +60,7 @@ export function ProjectSettingsSheet({
         </ListSection>
         <ListSection
           title="Grid"
-          footer={gridRefusal ?? 'Every cue uses this grid.'}
+          footer={`${gridRefusal ?? 'Every cue uses this grid.'} ${GRID_SHRINK_HINT}`}
           footerColor={gridRefusal ? 'danger' : 'textMuted'}
         >
           <ListRow title="Columns">

@@ -86,9 +86,9 @@ export function useProjectActions(
         const onProgress = (fraction: number): void => showProgress('Duplicating…', fraction);
         onProgress(0);
         const content = await projectRepository.readProject(projectId);
-        await projectRepository.insertProject(duplicateProjectContent(content, createUuid), {
-          onProgress,
-        });
+        const copy = duplicateProjectContent(content, createUuid);
+        await projectRepository.insertProject(copy, { onProgress });
+        showNotice(`Added “${copy.project.name}”`);
       });
     },
 

@@ -1,0 +1,75 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { screen } from 'expo-router/testing-library';
+
+import { DEFAULT_DATABASE_FILE_NAME } from '@/src/storage/openStorage';
+import { createTestProject } from '@/test/factories';
+import { pressElement } from '@/test/projectsScreen';
+import { createTestServices, renderApp } from '@/test/renderApp';
+
+test.each([
+  ['/nowhere', 'Page not found'],
+  ['/project/unknown', 'Show not found'],
+])('%s leads from "%s" to the list of shows', async (url, expectedTitle) => {
+  await renderApp({ url });
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+
+  await pressElement('button', 'Go to Shows');
+
+  expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
+});
+
+test('Try again opens a database that failed to open', async () => {
+  const services = createTestServices();
+  services.databases.failStatementAfter(0);
+  await renderApp({ services });
+
+  await pressElement('button', 'Try again');
+
+  expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
+});
+
+describe('a database from a newer version', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    const database = await services.openDatabase(DEFAULT_DATABASE_FILE_NAME);
+    await database.execAsync('PRAGMA user_version = 99');
+    await renderApp({ services });
+  });
+
+  test('asks for an update', () => {
+    expect(screen.getByRole('heading', { name: 'Update Cuelight' })).toBeOnTheScreen();
+  });
+
+  test('can be left for a new database after a confirmation', async () => {
+    await pressElement('button', 'Start a new library');
+    await pressElement('button', 'Start new');
+
+    expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
+  });
+});
+
+describe('a render error in a show', () => {
+  beforeEach(async () => {
+    // React logs every error that a boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await renderApp({ projects: [createTestProject()] });
+    jest.mocked(useKeepAwake).mockImplementation(() => {
+      throw new Error('render failed');
+    });
+    await pressElement('button', /^Tour,/);
+    jest.mocked(useKeepAwake).mockReset();
+    consoleError.mockRestore();
+  });
+
+  test('returns to the show after Try again', async () => {
+    await pressElement('button', 'Try again');
+
+    expect(screen.getByRole('heading', { name: 'No cues yet' })).toBeOnTheScreen();
+  });
+
+  test('leads to the list after Go to Shows', async () => {
+    await pressElement('button', 'Go to Shows');
+
+    expect(screen.getByRole('heading', { name: 'Shows' })).toBeOnTheScreen();
+  });
+});
