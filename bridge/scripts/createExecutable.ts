@@ -23,8 +23,8 @@ export async function bundleForNode(entryPath: string, outputPath: string): Prom
     bundle: true,
     platform: 'node',
     target: `node${process.versions.node}`,
-    // Names are kept, for readable stack traces.
-    minifyWhitespace: true,
+    // Stops `ws` from looking for its optional addon, which makes a single executable print a warning.
+    define: { 'process.env.WS_NO_BUFFER_UTIL': 'true' },
   });
 }
 

@@ -1,4 +1,4 @@
-import { createFakeMidiSystem } from '../../test/fakeMidiSystem';
+import { createFakeMidiSystem, type FakeMidiSystem } from '../../test/fakeMidiSystem';
 import { openMidiOutput } from './midiOutput';
 
 const POLL_INTERVAL_MS = 500;
@@ -17,6 +17,12 @@ function openUnpluggedOutput() {
   midiSystem.unplugDevice('Synth');
   jest.advanceTimersByTime(POLL_INTERVAL_MS);
   return { midiSystem, output };
+}
+
+function replugSynth(midiSystem: FakeMidiSystem): void {
+  midiSystem.unplugDevice('Synth');
+  midiSystem.plugDevice('Synth');
+  jest.advanceTimersByTime(POLL_INTERVAL_MS);
 }
 
 test('the default output is a virtual port named Cuelight', () => {
@@ -64,17 +70,15 @@ test('a replugged port receives only the messages sent after it reopened', () =>
 test('a port that got a new address between two polls is reopened', () => {
   const { midiSystem, output } = openSynthOutput();
 
-  midiSystem.unplugDevice('Synth');
-  midiSystem.plugDevice('Synth');
-  jest.advanceTimersByTime(POLL_INTERVAL_MS);
+  replugSynth(midiSystem);
   output.sendMessage([0xc0, 5]);
 
   expect(midiSystem.outputMessages).toEqual(['C0 05']);
 });
 
-test('a release for an unplugged port is sent when the port returns', () => {
+test('a Note Off for an unplugged port is sent when the port returns', () => {
   const { midiSystem, output } = openUnpluggedOutput();
-  output.sendRelease([0x80, 60, 0]);
+  output.sendMessage([0x80, 60, 0]);
 
   midiSystem.plugDevice('Synth');
   jest.advanceTimersByTime(POLL_INTERVAL_MS);
@@ -82,13 +86,43 @@ test('a release for an unplugged port is sent when the port returns', () => {
   expect(midiSystem.outputMessages).toEqual(['80 3C 00']);
 });
 
-test('a release for an unplugged port is not sent to another port', () => {
+test('a Note Off for an unplugged port is not sent to another port', () => {
   const { midiSystem, output } = openUnpluggedOutput();
-  output.sendRelease([0x80, 60, 0]);
+  output.sendMessage([0x80, 60, 0]);
 
   output.selectPort('Cuelight');
 
   expect(midiSystem.outputMessages).toEqual([]);
+});
+
+test('a Note Off written before an unplug is detected is sent when the port returns', () => {
+  const { midiSystem, output } = openSynthOutput();
+  midiSystem.unplugDevice('Synth');
+  output.sendMessage([0x80, 60, 0]);
+
+  replugSynth(midiSystem);
+
+  expect(midiSystem.outputMessages).toEqual(['80 3C 00']);
+});
+
+test('a Note Off that later polls have confirmed is not repeated after a replug', () => {
+  const { midiSystem, output } = openSynthOutput();
+  output.sendMessage([0x80, 60, 0]);
+  jest.advanceTimersByTime(2 * POLL_INTERVAL_MS);
+
+  replugSynth(midiSystem);
+
+  expect(midiSystem.outputMessages).toEqual(['80 3C 00']);
+});
+
+test('a replug does not turn off a note that was turned on again', () => {
+  const { midiSystem, output } = openSynthOutput();
+  output.sendMessage([0x80, 60, 0]);
+  output.sendMessage([0x90, 60, 100]);
+
+  replugSynth(midiSystem);
+
+  expect(midiSystem.outputMessages).toEqual(['80 3C 00', '90 3C 64']);
 });
 
 test('a send that throws marks the output as failed', () => {

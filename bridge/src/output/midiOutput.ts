@@ -1,21 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { formatHexBytes } from '@/src/midi/descriptions';
 import type { MidiMessage } from '@/src/midi/messages';
 import { createListenerSet, type Unsubscribe } from '@/src/utils/listenerSet';
 
 import type { MidiPort, MidiPortInfo, MidiSystem } from './MidiSystem';
 import { DEFAULT_OUTPUT_NAME, type OutputState, type OutputStatus } from './outputState';
+import { createPendingReleases } from './pendingReleases';
 
 /** The MIDI library has no hot-plug event, and sends to an unplugged port fail silently. */
 const PORT_POLL_INTERVAL_MS = 500;
 
 /** The selected MIDI port, kept open across replugs. */
 export interface MidiOutput {
-  /** Returns false if the port is not open. */
+  /** Returns false if the port is not open. A Note Off is retained, as by `retainRelease`. */
   sendMessage: (message: MidiMessage) => boolean;
-  /** Sends `message` now, or as soon as the same port is open again. */
-  sendRelease: (message: MidiMessage) => void;
+  /** Repeats the release that was just sent when the port reopens, if it may have been lost. */
+  retainRelease: (message: MidiMessage) => void;
   selectPort: (name: string) => void;
   getState: () => OutputState;
   subscribe: (listener: () => void) => Unsubscribe;
@@ -26,7 +26,7 @@ export interface MidiOutput {
 export function openMidiOutput(midiSystem: MidiSystem | null, initialName: string): MidiOutput {
   const supportsVirtualPorts = midiSystem?.supportsVirtualPorts ?? false;
   const listeners = createListenerSet();
-  const pendingReleases = new Map<string, MidiMessage>();
+  const pendingReleases = createPendingReleases();
   let activePort: (MidiPort & { systemName: string }) | null = null;
   let state: OutputState = {
     selectedName: initialName,
@@ -47,17 +47,18 @@ export function openMidiOutput(midiSystem: MidiSystem | null, initialName: strin
   }
 
   function ensurePortOpen(systemName: string, openPort: () => MidiPort): OutputStatus {
-    if (activePort?.systemName === systemName) return 'open';
+    if (activePort?.systemName === systemName) {
+      pendingReleases.confirmDelivery();
+      return 'open';
+    }
     closePort();
     try {
       activePort = { ...openPort(), systemName };
-      for (const message of pendingReleases.values()) activePort.sendMessage(message);
-      pendingReleases.clear();
-      return 'open';
     } catch {
-      closePort();
       return 'failed';
     }
+    const areReleasesWritten = pendingReleases.listReleases().every(writeMessage);
+    return areReleasesWritten ? 'open' : 'failed';
   }
 
   function connectPort(system: MidiSystem, name: string, ports: MidiPortInfo[]): OutputStatus {
@@ -78,7 +79,7 @@ export function openMidiOutput(midiSystem: MidiSystem | null, initialName: strin
     updateState({ selectedName, status, portNames: ports.map(({ name }) => name) });
   }
 
-  function sendMessage(message: MidiMessage): boolean {
+  function writeMessage(message: MidiMessage): boolean {
     if (!activePort) return false;
     try {
       activePort.sendMessage(message);
@@ -90,14 +91,18 @@ export function openMidiOutput(midiSystem: MidiSystem | null, initialName: strin
     }
   }
 
+  function sendMessage(message: MidiMessage): boolean {
+    const isWritten = writeMessage(message);
+    pendingReleases.trackMessage(message, isWritten);
+    return isWritten;
+  }
+
   refreshPorts(initialName);
   const pollTimer = setInterval(() => refreshPorts(state.selectedName), PORT_POLL_INTERVAL_MS);
 
   return {
     sendMessage,
-    sendRelease(message) {
-      if (!sendMessage(message)) pendingReleases.set(formatHexBytes(message), message);
-    },
+    retainRelease: pendingReleases.addRelease,
     selectPort(name) {
       closePort();
       pendingReleases.clear();

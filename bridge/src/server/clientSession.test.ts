@@ -200,6 +200,29 @@ describe('a held button', () => {
   });
 });
 
+test.each([
+  ['a CC button’s release', [{ msgType: 'cc', channel: 3, number: 64 }], ['B2 40 7F', 'B2 40 00']],
+  ['no toggle or fader value', [], ['B2 40 7F']],
+] as const)(
+  'a replugged output is sent %s that it missed',
+  async (_name, addresses, expectedMessages) => {
+    const midiSystem = createFakeMidiSystem();
+    midiSystem.plugDevice('Synth');
+    const { client } = await startSession({ midiSystem, midiOutputName: 'Synth' });
+    client.sendMessage({ type: 'momentaryAddresses', addresses });
+    client.sendFrame('B2 40 7F');
+    await client.waitForRoundTrip();
+
+    midiSystem.unplugDevice('Synth');
+    client.sendFrame('B2 40 00');
+    await client.waitForRoundTrip();
+    midiSystem.plugDevice('Synth');
+    jest.advanceTimersByTime(500);
+
+    expect(midiSystem.outputMessages).toEqual(expectedMessages);
+  },
+);
+
 describe('outputStatus', () => {
   test('follows ready', async () => {
     const { client } = await startSession();

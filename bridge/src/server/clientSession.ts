@@ -25,9 +25,16 @@ export interface ClientSession {
 export function startClientSession(options: ClientSessionOptions): ClientSession {
   const { socket, midiOutput, activityLog } = options;
   const heldButtons = createHeldButtons();
-  const heartbeatTimer = setTimeout(socket.terminate, HEARTBEAT_TIMEOUT_MS);
   const unsubscribeFromOutput = midiOutput.subscribe(sendOutputStatus);
   let lastFrameTimeMs = performance.now();
+  let heartbeatTimer = setTimeout(checkHeartbeat, HEARTBEAT_TIMEOUT_MS);
+
+  // The timer re-arms itself, which keeps timer calls off the path of each frame.
+  function checkHeartbeat(): void {
+    const remainingMs = lastFrameTimeMs + HEARTBEAT_TIMEOUT_MS - performance.now();
+    if (remainingMs > 0) heartbeatTimer = setTimeout(checkHeartbeat, remainingMs);
+    else socket.terminate();
+  }
 
   function sendOutputStatus(): void {
     const { selectedName: outputName, status } = midiOutput.getState();
@@ -36,7 +43,8 @@ export function startClientSession(options: ClientSessionOptions): ClientSession
 
   function releaseHeldButtons(): void {
     for (const message of heldButtons.drainReleases()) {
-      midiOutput.sendRelease(message);
+      midiOutput.sendMessage(message);
+      midiOutput.retainRelease(message);
       activityLog.recordMessage(message, 'released');
     }
   }
@@ -46,7 +54,8 @@ export function startClientSession(options: ClientSessionOptions): ClientSession
     const message = decodeMidiFrame(frame);
     if (message) {
       const isSent = midiOutput.sendMessage(message);
-      if (isSent) heldButtons.trackMessage(message);
+      const isButtonRelease = heldButtons.trackMessage(message);
+      if (isButtonRelease) midiOutput.retainRelease(message);
       activityLog.recordMessage(message, isSent ? 'sent' : 'notSent');
     } else if (!isHeartbeatFrame(frame)) {
       activityLog.recordDroppedFrame();
@@ -74,7 +83,6 @@ export function startClientSession(options: ClientSessionOptions): ClientSession
       if (isBinary) handleBinaryFrame(frame);
       else handleTextFrame(frame);
       lastFrameTimeMs = timeMs;
-      heartbeatTimer.refresh();
     },
     onClose() {
       clearTimeout(heartbeatTimer);

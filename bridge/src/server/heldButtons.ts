@@ -10,7 +10,8 @@ import {
 export interface HeldButtons {
   /** Applies to later presses. A button that is already held stays held until its release. */
   setMomentaryAddresses: (addresses: readonly MidiAddress[]) => void;
-  trackMessage: (message: MidiMessage) => void;
+  /** Returns true if `message` released a held button. */
+  trackMessage: (message: MidiMessage) => boolean;
   /** Returns the release message of every held button and clears the set. */
   drainReleases: () => MidiMessage[];
 }
@@ -25,11 +26,12 @@ export function createHeldButtons(): HeldButtons {
     },
     trackMessage(message) {
       const addressValue = decodeAddressValue(message);
-      if (!addressValue) return;
+      if (!addressValue) return false;
       const { address, value } = addressValue;
       const key = getAddressKey(address);
+      const wasHeld = heldAddresses.delete(key);
       if (value > 0 && momentaryKeys.has(key)) heldAddresses.set(key, address);
-      else heldAddresses.delete(key);
+      return wasHeld && value === 0;
     },
     drainReleases() {
       const releases = [...heldAddresses.values()].map((address) => encodeAddressValue(address, 0));

@@ -48,7 +48,7 @@ export async function startWindowServer(options: WindowServerOptions): Promise<W
   const { readWindowAsset, getState, runCommand } = options;
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   const webSocketServer = createWebSocketServer(MAX_COMMAND_BYTES);
-  let updateTimer: NodeJS.Timeout | undefined;
+  let isUpdateScheduled = false;
 
   function broadcastState(): void {
     const text = JSON.stringify(getState());
@@ -56,11 +56,12 @@ export async function startWindowServer(options: WindowServerOptions): Promise<W
   }
 
   function scheduleUpdate(): void {
-    if (updateTimer || webSocketServer.clients.size === 0) return;
-    updateTimer = setTimeout(() => {
-      updateTimer = undefined;
+    if (isUpdateScheduled || webSocketServer.clients.size === 0) return;
+    isUpdateScheduled = true;
+    setTimeout(() => {
+      isUpdateScheduled = false;
       broadcastState();
-    }, UPDATE_DELAY_MS).unref();
+    }, UPDATE_DELAY_MS);
   }
 
   function acceptWindow(webSocket: WebSocket): void {
