@@ -95,6 +95,16 @@ test('closing storage commits pending edits', async () => {
   expect(await listProjectNames()).toEqual(['Renamed']);
 });
 
+test('storage that opens during a close sees the last edit', async () => {
+  const { project, storage, services } = await createFixture();
+  project.saveContent({ ...RENAMED_CONTENT, cues: [], controls: [] });
+  void storage.close();
+
+  const { databases } = await openStorageFixture(services);
+
+  expect(databases.queryRows('SELECT id FROM cues')).toEqual([]);
+});
+
 test('editing one control of 500 writes only that control and the project row', async () => {
   const content = generateProject({ cueCount: 50, controlCount: 500 });
   const { project, flushEdits, countChangedRows } = await createFixture(content);

@@ -15,8 +15,8 @@ export interface Autosave {
   recordChange: (draft: Draft) => void;
   /** Writes every draft now. Returns false if a write failed and a retry is scheduled. */
   flushDrafts: () => Promise<boolean>;
-  /** Writes every draft for the last time. */
-  stopAutosave: () => Promise<void>;
+  /** Queues the last write of every draft. */
+  stopAutosave: () => void;
 }
 
 export function createAutosave(
@@ -67,10 +67,9 @@ export function createAutosave(
       draft.changeCount += 1;
       if (!isStopped) flushTimer ??= setTimeout(flushDrafts, AUTOSAVE_DELAY_MS);
     },
-    async stopAutosave() {
-      const lastFlush = flushDrafts();
+    stopAutosave() {
+      void flushDrafts();
       isStopped = true;
-      await lastFlush;
     },
   };
 }

@@ -28,9 +28,16 @@ interface StorageOptions {
   settingsStore: SettingsStore;
 }
 
+/**
+ * expo-sqlite shares one connection per file. When the app remounts, as after Android recreates its
+ * activity, the next `openStorage` must wait for the last writes on that connection.
+ */
+let pendingClose: Promise<unknown> = Promise.resolve();
+
 /** Rejects, without changing the file, if it is unreadable or newer (`NewerDatabaseError`). */
 export async function openStorage(options: StorageOptions): Promise<AppStorage> {
   const { services, noticeStore, settingsStore } = options;
+  await pendingClose;
   const context = createStorageContext(await openCurrentDatabase(services), services.createUuid);
   // A full disk must not stop the launch. Expired projects stay hidden until a purge succeeds.
   await purgeExpiredProjects(context).catch(() => undefined);
@@ -45,10 +52,12 @@ export async function openStorage(options: StorageOptions): Promise<AppStorage> 
     projectRepository: createProjectRepository(context, autosave),
     endpointRepository: createEndpointRepository(context.enqueueTask),
     syncRepository: createSyncRepository(context, autosave),
-    async close() {
+    close() {
       unsubscribeFromLifecycle();
-      await autosave.stopAutosave();
-      await context.enqueueTask((database) => database.closeAsync());
+      autosave.stopAutosave();
+      const closing = context.enqueueTask((database) => database.closeAsync());
+      pendingClose = closing.catch(() => undefined);
+      return closing;
     },
   };
 }
