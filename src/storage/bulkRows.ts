@@ -23,7 +23,17 @@ interface RowQuery {
   readonly orderBy?: string;
 }
 
-export async function selectRows<Row>(
+/** Runs `sql`, which must yield one `json_group_array` in a column named `json`. */
+export async function selectJsonArray<Item>(
+  database: Database,
+  sql: string,
+  parameters: SqlValue[],
+): Promise<Item[]> {
+  const [result] = await database.getAllAsync<{ json: string }>(sql, parameters);
+  return JSON.parse(result?.json ?? '[]') as Item[];
+}
+
+export function selectRows<Row>(
   database: Database,
   table: Table<Row>,
   { where = 'true', parameters = [], orderBy = 'rowid' }: RowQuery = {},
@@ -31,12 +41,12 @@ export async function selectRows<Row>(
   const fields = listColumnNames(table).map(
     (name) => `'${name}', ${formatJsonValue(name, table.columns[name])}`,
   );
-  const [result] = await database.getAllAsync<{ json: string }>(
+  return selectJsonArray(
+    database,
     `SELECT json_group_array(json_object(${fields.join()}) ORDER BY ${orderBy}) AS json
      FROM ${table.name} WHERE ${where}`,
     parameters,
   );
-  return JSON.parse(result?.json ?? '[]') as Row[];
 }
 
 /** Inserts `rows`. An existing row is updated and keeps the columns that `table` does not list. */

@@ -1,6 +1,6 @@
 import type { Control, ControlState } from '@/src/project/types';
 
-import { selectRows, type Table, updateRows, upsertRows } from './bulkRows';
+import { selectJsonArray, selectRows, type Table, updateRows, upsertRows } from './bulkRows';
 import type { Database } from './Database';
 import { indexDifferingRows } from './rowDiff';
 
@@ -59,11 +59,12 @@ export async function selectControls(
     parameters: [projectId],
     orderBy: 'sortKey',
   });
-  const [result] = await database.getAllAsync<{ json: string }>(
+  const sortKeys = await selectJsonArray<number>(
+    database,
     'SELECT json_group_array(sortKey ORDER BY sortKey) AS json FROM controls WHERE projectId = ?',
     [projectId],
   );
-  return { controls, sortKeys: JSON.parse(result?.json ?? '[]') as number[] };
+  return { controls, sortKeys };
 }
 
 export function insertControls(

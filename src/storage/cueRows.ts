@@ -1,6 +1,13 @@
 import type { Cue, CueFilter } from '@/src/project/types';
 
-import { formatRowSource, selectRows, serializeRows, type Table, upsertRows } from './bulkRows';
+import {
+  formatRowSource,
+  selectJsonArray,
+  selectRows,
+  serializeRows,
+  type Table,
+  upsertRows,
+} from './bulkRows';
 import type { Database, SqlValue } from './Database';
 import { getCueSearchText, normalizeSearchText } from './searchText';
 
@@ -69,7 +76,7 @@ export function searchUnsavedCues(
   return selectMatchingIds(database, formatRowSource(SEARCHABLE_CUES), rowsJson, filter);
 }
 
-async function selectMatchingIds(
+function selectMatchingIds(
   database: Database,
   sourceSql: string,
   sourceParameter: SqlValue,
@@ -82,12 +89,12 @@ async function selectMatchingIds(
     { sql: 'tempo >= ?', parameter: filter.minTempo },
     { sql: 'tempo <= ?', parameter: filter.maxTempo },
   ].filter(({ parameter }) => parameter !== null);
-  const rows = await database.getAllAsync<{ id: string }>(
-    `SELECT id FROM (${sourceSql})
-     WHERE ${conditions.map(({ sql }) => sql).join(' AND ')} ORDER BY position`,
+  return selectJsonArray(
+    database,
+    `SELECT json_group_array(id ORDER BY position) AS json FROM (${sourceSql})
+     WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}`,
     [sourceParameter, ...conditions.map(({ parameter }) => parameter)],
   );
-  return rows.map(({ id }) => id);
 }
 
 function addSearchText(cue: Cue): SearchableCue {
