@@ -7,10 +7,7 @@ import type { OpenAppOptions } from '../support/openApp';
 import type { Scene, SceneContext } from '../support/scenes';
 
 const LONG_TITLE =
-  'The Night the Harbour Lights Went Out and Everybody Sang Along Until the Morning Ferry Came (Extended Acoustic Version 2)'.slice(
-    0,
-    120,
-  );
+  'The Night the Harbour Lights Went Out and Everybody Sang Along Until the Morning Ferry Came (Extended Acoustic Versions)';
 const LONG_NOTES =
   'Start in darkness. Piano alone for eight bars, then bring the pad up slowly.\n\nHold the last chord until the house lights are at half, and wait for the nod before the encore.';
 

@@ -8,8 +8,10 @@ import { useTheme } from '@/src/theme/useTheme';
 
 import { getControlColors, UNDELIVERED_COLOR } from './controlColors';
 import { ControlLabel } from './ControlLabel';
-import { getFaderLayout, HEADER_ROW_PADDING } from './faderLayout';
+import { getFaderLayout, getHeaderRowPadding, getTrackLength } from './faderLayout';
 import type { FaceProps } from './PadFace';
+
+const MAX_CAP_LENGTH = 20;
 
 interface FaderFaceProps extends FaceProps {
   /** The filled part of the track, 0 to 1. It is drawn on the UI thread. */
@@ -33,13 +35,21 @@ export function FaderFace({
   const layout = getFaderLayout(control.label, control.orientation, frame);
   const isVertical = control.orientation === 'vertical';
 
+  // The end of the fill holds the grip, and stays in view at 0.
+  const capLength = Math.min(MAX_CAP_LENGTH, getTrackLength(control.orientation, frame) / 4);
+  const gripThickness = Math.max(2, capLength / 4);
+  const gripMargin = (capLength - gripThickness) / 2;
+  const gripStyle = isVertical
+    ? { height: gripThickness, marginTop: gripMargin }
+    : { width: gripThickness, marginRight: gripMargin };
+
   const fillStyle = useAnimatedStyle(() => {
-    const emptyPercent = (1 - fraction.get()) * 100;
-    return {
-      transform: [
-        isVertical ? { translateY: `${emptyPercent}%` } : { translateX: `${-emptyPercent}%` },
-      ],
-    };
+    const emptyFraction = 1 - fraction.get();
+    const percent = emptyFraction * 100;
+    const capOffset = emptyFraction * capLength;
+    return isVertical
+      ? { transform: [{ translateY: `${percent}%` }, { translateY: -capOffset }] }
+      : { transform: [{ translateX: `${-percent}%` }, { translateX: capOffset }] };
   });
 
   const label = (
@@ -51,7 +61,11 @@ export function FaderFace({
     />
   );
   const headerStyle = layout.hasHeaderRow
-    ? { height: layout.valueHeight, marginTop: topInset, paddingHorizontal: HEADER_ROW_PADDING }
+    ? {
+        height: layout.valueHeight,
+        marginTop: topInset,
+        paddingHorizontal: getHeaderRowPadding(width),
+      }
     : { height: Math.max(layout.valueHeight, topInset) };
 
   return (
@@ -94,7 +108,7 @@ export function FaderFace({
             fillStyle,
           ]}
         >
-          <View style={[styles.grip, isVertical ? styles.verticalGrip : styles.horizontalGrip]} />
+          <View style={[styles.grip, gripStyle]} />
         </Animated.View>
         {isIconName(control.icon) && layout.iconSize > 0 && (
           <View style={[styles.iconArea, !isVertical && styles.horizontalIconArea]}>
@@ -128,7 +142,5 @@ const styles = StyleSheet.create({
   horizontalIconArea: { alignItems: 'flex-start', justifyContent: 'center' },
   // The disc keeps the icon legible on both the fill and the empty track.
   iconDisc: { padding: 5, borderRadius: 20, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
-  grip: { borderRadius: 3, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
-  verticalGrip: { width: '50%', height: 5, marginTop: 8 },
-  horizontalGrip: { width: 5, height: '50%', marginRight: 8 },
+  grip: { width: '50%', height: '50%', borderRadius: 3, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
 });

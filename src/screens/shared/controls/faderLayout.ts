@@ -4,7 +4,6 @@ import { clampToRange } from '@/src/utils/numberRange';
 
 import { fitLabel, type LabelFit } from './fitLabel';
 
-export const HEADER_ROW_PADDING = 7;
 /** The width of three bold tabular digits. */
 const VALUE_WIDTH_EM = 2;
 /** A narrower horizontal fader stacks its value and label, as a vertical one does. */
@@ -35,10 +34,10 @@ export function getFaderLayout(
   const iconSize = getIconSize({ width, height });
 
   if (hasHeaderRow) {
-    const rowHeight = clampToRange(height * 0.36, { min: 16, max: 40 });
-    const valueFontSize = Math.min(rowHeight * 0.66, width / 5);
+    const rowHeight = clampToRange(height * 0.36, { min: Math.min(20, height / 2), max: 40 });
+    const valueFontSize = Math.min(rowHeight * 0.72, width / 6.5, 24);
     const labelBox = {
-      width: innerWidth - 2 * HEADER_ROW_PADDING - valueFontSize * VALUE_WIDTH_EM,
+      width: innerWidth - 2 * getHeaderRowPadding(width) - valueFontSize * VALUE_WIDTH_EM,
       height: rowHeight,
     };
     const labelFit = fitLabel(
@@ -59,7 +58,7 @@ export function getFaderLayout(
 
   const valueFontSize = clampToRange(Math.min(width * 0.36, height * 0.18), { min: 10, max: 24 });
   const maxLabelFontSize = clampToRange(8 + Math.min(width, height) * 0.095, { min: 11, max: 17 });
-  const labelHeight = Math.min(maxLabelFontSize * 2.2, height * 0.34);
+  const labelHeight = Math.min(maxLabelFontSize * 2.4, height * 0.4);
   return {
     hasHeaderRow,
     iconSize,
@@ -81,4 +80,8 @@ export function getTrackLength(orientation: Orientation, size: Size): number {
 function getIconSize({ width, height }: Size): number {
   if (width < 40 || height < 76) return 0;
   return Math.min(width, height) >= 90 ? 24 : 18;
+}
+
+export function getHeaderRowPadding(width: number): number {
+  return width >= MIN_HEADER_ROW_WIDTH ? 7 : 1;
 }

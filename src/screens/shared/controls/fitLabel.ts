@@ -40,7 +40,7 @@ function countLines(wordWidthsEm: readonly number[], lineWidthEm: number): numbe
   return lineCount;
 }
 
-function estimateWidthEm(text: string): number {
+export function estimateWidthEm(text: string): number {
   return Array.from(text).reduce((widthEm, character) => widthEm + getGlyphWidthEm(character), 0);
 }
 

@@ -4,7 +4,7 @@ import { clampToRange } from '@/src/utils/numberRange';
 
 import { fitLabel, type LabelFit } from './fitLabel';
 
-export const INDICATOR_THICKNESS = 10;
+export const INDICATOR_THICKNESS = 8;
 const MIN_ROW_ASPECT_RATIO = 1.6;
 /** The icon is left out if it would shrink the label below this size. */
 const MIN_FONT_SIZE_WITH_ICON = 11;
@@ -63,7 +63,7 @@ function arrangePadContent(
     padding,
     gap,
     iconSize,
-    indicatorLength: clampToRange(shortSide * 0.34, { min: 16, max: 36 }),
+    indicatorLength: Math.min(shortSide * 0.64, 32),
     labelFit: fitLabel(label, labelBox, maxFontSize),
   };
 }
