@@ -64,7 +64,7 @@ module.exports = defineConfig([
   restrictImports(['src/{components,hooks,theme}/**'], [toolingImports, domainImports]),
   restrictImports(
     [
-      '{protocol,bridge}/**/*.ts',
+      '{protocol,bridge/src}/**/*.ts',
       'src/{connection,import-export,midi,notices,perform,project,settings,storage,sync,utils}/**',
     ],
     [toolingImports, platformImports],

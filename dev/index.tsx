@@ -8,6 +8,7 @@ import { App } from '@/src/App';
 import { portableServices } from '@/src/services/device/portableServices';
 import type { Services } from '@/src/services/Services';
 
+import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
 import { openPreviewDatabase } from './previewDatabase';
 import { createPreviewFileExchange } from './previewFileExchange';
 import { createPreviewSyncFolder } from './previewSyncFolder';
@@ -32,4 +33,5 @@ function PreviewApp(): ReactElement {
   return <App services={services} />;
 }
 
+ignoreRetargetedClicks();
 registerRootComponent(PreviewApp);

@@ -34,3 +34,14 @@ test('a persistent warning returns after a transient notice', () => {
 
   expect(getVisibleText()).toBe('Not saved');
 });
+
+test('dismissTransientWarning leaves the persistent warning', () => {
+  const { showNotice, setPersistentWarning, dismissTransientWarning, getVisibleText } =
+    createNoticeFixture();
+  setPersistentWarning('Not saved');
+  showNotice('Channel full', 'warning');
+
+  dismissTransientWarning();
+
+  expect(getVisibleText()).toBe('Not saved');
+});

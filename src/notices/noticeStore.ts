@@ -15,6 +15,7 @@ export interface NoticeState {
   persistentNotice: Notice | null;
   /** Shows `text` for a few seconds. An info notice does not replace a warning. */
   showNotice: (text: string, tone?: NoticeTone) => void;
+  dismissTransientWarning: () => void;
   setPersistentWarning: (text: string | null) => void;
 }
 
@@ -36,6 +37,10 @@ export function createNoticeStore(): NoticeStore {
       clearTimeout(dismissTimer);
       dismissTimer = setTimeout(() => set({ transientNotice: null }), DURATIONS_MS[tone]);
       set({ transientNotice: { text, tone } });
+    },
+
+    dismissTransientWarning() {
+      if (get().transientNotice?.tone === 'warning') set({ transientNotice: null });
     },
 
     setPersistentWarning(text) {

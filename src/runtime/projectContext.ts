@@ -36,11 +36,13 @@ export function useCurrentCue(): Cue | null {
 export function useApplyEdit(): (edit: ContentEdit, mergeKey?: string) => boolean {
   const applyEdit = useProjectStore((state) => state.applyEdit);
   const showNotice = useNoticeStore((state) => state.showNotice);
+  const dismissTransientWarning = useNoticeStore((state) => state.dismissTransientWarning);
 
   return useCallback(
     (edit, mergeKey) => {
       try {
         applyEdit(edit, mergeKey);
+        dismissTransientWarning();
         return true;
       } catch (error) {
         if (!(error instanceof EditRefusedError)) throw error;
@@ -49,6 +51,6 @@ export function useApplyEdit(): (edit: ContentEdit, mergeKey?: string) => boolea
         return false;
       }
     },
-    [applyEdit, showNotice],
+    [applyEdit, showNotice, dismissTransientWarning],
   );
 }

@@ -18,6 +18,9 @@ import { BackgroundContext, useTheme } from '@/src/theme/useTheme';
 
 import { AboveKeyboard } from '../AboveKeyboard';
 
+/** On Android, Gesture Handler passes touches through a view that has no background. */
+const INVISIBLE_SCRIM = 'rgba(0, 0, 0, 0.01)';
+
 /** The open overlays by id, lowest first. */
 type Layers = ReadonlyMap<string, ReactNode>;
 
@@ -67,7 +70,10 @@ export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): n
       <BackgroundContext value="surface">
         <Animated.View
           entering={FadeIn.duration(TRANSITION_MS)}
-          style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.scrim }]}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: isDimmed ? colors.scrim : INVISIBLE_SCRIM },
+          ]}
         >
           <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
         </Animated.View>
