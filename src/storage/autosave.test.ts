@@ -95,14 +95,15 @@ test('closing storage commits pending edits', async () => {
   expect(await listProjectNames()).toEqual(['Renamed']);
 });
 
-test('storage that opens during a close sees the last edit', async () => {
+test('storage that opens during a close runs no statement before the last commit', async () => {
   const { project, storage, services } = await createFixture();
-  project.saveContent({ ...RENAMED_CONTENT, cues: [], controls: [] });
+  project.saveContent(RENAMED_CONTENT);
   void storage.close();
 
-  const { databases } = await openStorageFixture(services);
+  await openStorageFixture(services);
 
-  expect(databases.queryRows('SELECT id FROM cues')).toEqual([]);
+  const statements = services.databases.executedStatements;
+  expect(statements[statements.lastIndexOf('COMMIT') + 1]).toMatch(/^PRAGMA foreign_keys/);
 });
 
 test('editing one control of 500 writes only that control and the project row', async () => {
