@@ -27,7 +27,7 @@ export function describeOutputProblem({ status, selectedName }: OutputState): Pr
     case 'noLoopbackPort':
       return {
         title: 'Create a loopback port',
-        advice: `Windows needs one to pass MIDI between programs. In loopMIDI or Windows MIDI Services, add a port named “${DEFAULT_OUTPUT_NAME}”. It is chosen here as soon as it appears.`,
+        advice: `Windows needs one to pass MIDI between programs. Add a port named “${DEFAULT_OUTPUT_NAME}” in loopMIDI and it is chosen for you, or create a loopback in Windows MIDI Services and choose it above.`,
       };
     case 'unplugged':
       return {
