@@ -2,7 +2,7 @@
 import { registerRootComponent } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
+import { fireEvent, render, screen } from 'expo-router/testing-library';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Linking, NativeModules } from 'react-native';
 
@@ -10,7 +10,7 @@ import { serializeProjectFile } from '@/src/import-export/projectFile';
 
 import { createTestProject } from './factories';
 import { createTestDatabases } from './openTestDatabase';
-import { advanceTime } from './renderApp';
+import { advanceTime, routeContext } from './renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -30,10 +30,6 @@ NativeModules.RNZeroconf = {
   checkLocalNetworkAccess: async () => 'granted',
 };
 jest.requireActual('@/index');
-
-// Loading the routes here keeps a cold Babel cache out of the first test's timeout.
-const routeContext = getMockContext('./app');
-routeContext.keys().forEach(routeContext);
 
 // Jest lacks Metro's `require.context`. Every module's `require` inherits from this prototype.
 const requirePrototype = Object.getPrototypeOf(require);

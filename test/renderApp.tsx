@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { createFakeTransport } from '@/dev/fakeTransport';
@@ -19,6 +19,10 @@ import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeSyncFolder } from './fakeSyncFolder';
 import { createTestDatabases } from './openTestDatabase';
 import { WINDOW_SIZES, type WindowSizeName } from './windowSizes';
+
+// Loading the routes here keeps a cold Babel cache out of the first test's timeout.
+export const routeContext = getMockContext('./app');
+routeContext.keys().forEach(routeContext);
 
 export function createTestServices() {
   const databases = createTestDatabases();
