@@ -6,6 +6,10 @@ import { createTestProject } from '@/test/factories';
 import { pressElement } from '@/test/projectsScreen';
 import { createTestServices, renderApp } from '@/test/renderApp';
 
+function throwRenderError(): never {
+  throw new Error('render failed');
+}
+
 test.each([
   ['/nowhere', 'Page not found'],
   ['/project/unknown', 'Show not found'],
@@ -53,9 +57,7 @@ describe('a render error in a show', () => {
     // React logs every error that a boundary catches.
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     await renderApp({ projects: [createTestProject()] });
-    jest.mocked(useKeepAwake).mockImplementation(() => {
-      throw new Error('render failed');
-    });
+    jest.mocked(useKeepAwake).mockImplementation(throwRenderError);
     await pressElement('button', /^Tour,/);
     jest.mocked(useKeepAwake).mockReset();
     consoleError.mockRestore();
@@ -72,4 +74,19 @@ describe('a render error in a show', () => {
 
     expect(screen.getByRole('heading', { name: 'Shows' })).toBeOnTheScreen();
   });
+});
+
+test('a render error that replaces the whole app leads to the list after Go to Shows', async () => {
+  await renderApp();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const glassEffectCheck = jest
+    .spyOn(jest.requireMock('expo-glass-effect'), 'isGlassEffectAPIAvailable')
+    .mockImplementation(throwRenderError);
+  await pressElement('button', 'Settings');
+  glassEffectCheck.mockRestore();
+  consoleError.mockRestore();
+
+  await pressElement('button', 'Go to Shows');
+
+  expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
 });

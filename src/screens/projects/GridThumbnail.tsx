@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -24,7 +24,11 @@ interface GridThumbnailProps {
 }
 
 /** A picture of a control grid. A project without controls shows its empty cells. */
-export function GridThumbnail({ grid, controls, isLarge }: GridThumbnailProps): ReactElement {
+export const GridThumbnail = memo(function GridThumbnail({
+  grid,
+  controls,
+  isLarge,
+}: GridThumbnailProps): ReactElement {
   const { colors } = useTheme();
   const gap = isLarge ? 2 : 3;
   const metrics = {
@@ -58,7 +62,7 @@ export function GridThumbnail({ grid, controls, isLarge }: GridThumbnailProps): 
       </Svg>
     </View>
   );
-}
+});
 
 function listEmptyCells({ gridCols, gridRows }: GridSize, color: string): ThumbnailControl[] {
   const cells = listRectCells({ col: 0, row: 0, w: gridCols, h: gridRows });

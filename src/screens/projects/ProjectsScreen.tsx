@@ -1,20 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, IconButton } from '@/src/components/Button';
+import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
-import { HeaderBar } from '@/src/components/HeaderBar';
-import { LargeTitle } from '@/src/components/LargeTitle';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Pane } from '@/src/components/Pane';
 import { Screen } from '@/src/components/Screen';
-import { ConnectionBadge } from '@/src/screens/connection/ConnectionBadge';
 import { formatCount } from '@/src/utils/text';
 
 import { ActiveProjects } from './ActiveProjects';
 import { ProjectListStatus } from './ProjectListStatus';
 import { ProjectNameDialog } from './ProjectNameDialog';
+import { ProjectsHeader } from './ProjectsHeader';
 import { TaskDialogs } from './TaskDialogs';
 import { useNavigateOnce } from './useNavigateOnce';
 import { useProjectActions } from './useProjectActions';
@@ -35,36 +33,11 @@ export function ProjectsScreen(): ReactElement {
   return (
     <Screen>
       <Pane>
-        <HeaderBar
-          left={
-            <>
-              <IconButton
-                icon="cog-outline"
-                label="Settings"
-                onPress={() => navigateOnce('/settings')}
-              />
-              <ConnectionBadge onPress={() => navigateOnce('/connection')} />
-            </>
-          }
-          right={
-            <>
-              <IconButton
-                icon="tray-arrow-down"
-                label="Import a project"
-                onPress={actions.importProject}
-              />
-              <IconButton
-                icon="plus"
-                label="Add a project"
-                variant="filled"
-                onPress={() => setIsCreating(true)}
-              />
-            </>
-          }
-        />
-        <LargeTitle
-          title="Shows"
-          subtitle={projects.length > 0 ? formatCount(projects.length, 'project') : undefined}
+        <ProjectsHeader
+          projectCount={projects.length}
+          onNavigate={navigateOnce}
+          onImport={actions.importProject}
+          onCreate={() => setIsCreating(true)}
         />
         <ProjectListStatus lists={lists} />
         {projects.length > 0 && (

@@ -6,6 +6,7 @@ import { HeaderBar } from '@/src/components/HeaderBar';
 import { LargeTitle } from '@/src/components/LargeTitle';
 import { Pane } from '@/src/components/Pane';
 import { Screen } from '@/src/components/Screen';
+import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { RECENTLY_DELETED_DAY_COUNT } from '@/src/storage/types';
 
 import { DeletedProjects } from './DeletedProjects';
@@ -17,15 +18,17 @@ const RETENTION_TEXT = `Deleted shows stay here for ${RECENTLY_DELETED_DAY_COUNT
 export function RecentlyDeletedScreen(): ReactElement {
   const lists = useProjectLists();
   const projects = lists.status === 'ready' ? lists.value.deletedProjects : [];
+  const { isShort } = useWindowLayout();
+  const titles = {
+    title: 'Recently deleted',
+    subtitle: projects.length > 0 ? RETENTION_TEXT : undefined,
+  };
 
   return (
     <Screen>
       <Pane>
-        <HeaderBar left={<BackButton />} />
-        <LargeTitle
-          title="Recently deleted"
-          subtitle={projects.length > 0 ? RETENTION_TEXT : undefined}
-        />
+        <HeaderBar left={<BackButton />} {...(isShort && titles)} />
+        {!isShort && <LargeTitle {...titles} />}
         <ProjectListStatus lists={lists} />
         {projects.length > 0 && <DeletedProjects projects={projects} />}
         {lists.status === 'ready' && projects.length === 0 && (
