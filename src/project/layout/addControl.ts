@@ -12,7 +12,7 @@ import { getCellRect, type GridCell, type RectSize } from './gridGeometry';
 import { getCopyLabel, getNextColor, getNumberedLabel } from './newControlStyle';
 import { assertFreePlacement } from './placement';
 
-export const DEFAULT_SIZES: Record<ControlKind, RectSize> = {
+const DEFAULT_SIZES: Record<ControlKind, RectSize> = {
   fader: { w: 1, h: 4 },
   button: { w: 2, h: 2 },
   toggle: { w: 2, h: 1 },

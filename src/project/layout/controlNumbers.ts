@@ -6,7 +6,7 @@ import type { Control } from '../types';
 import { getCcMeaning, isChannelModeNumber } from './ccMeanings';
 
 /** The 128 CCs or the 128 notes of one channel. */
-export type NumberSpace = Pick<MidiAddress, 'msgType' | 'channel'>;
+type NumberSpace = Pick<MidiAddress, 'msgType' | 'channel'>;
 
 const ALL_NUMBERS = Array.from({ length: DATA_BYTE_RANGE.max + 1 }, (_, number) => number);
 const UNDEFINED_CC_RANGES = [

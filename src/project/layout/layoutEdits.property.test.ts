@@ -38,13 +38,11 @@ function generateEdits<Args>(
   model: { [Name in keyof Args]: fc.Arbitrary<Args[Name]> },
   runEdit: (content: ProjectContent, args: Args) => ProjectContent,
 ) {
-  return fc
-    .record<Args>(model)
-    .map((args) => ({
-      name,
-      args,
-      edit: (content: ProjectContent) => runEdit(content, args as Args),
-    }));
+  return fc.record<Args>(model).map((args) => ({
+    name,
+    args,
+    edit: (content: ProjectContent) => runEdit(content, args as Args),
+  }));
 }
 
 const index = fc.nat(200);

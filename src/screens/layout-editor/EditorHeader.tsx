@@ -31,11 +31,13 @@ export function EditorHeader({
   const cue = useCurrentCue();
   const notice = useInlineNotice(useIsFocused());
   const isWarning = notice?.tone === 'warning';
+  // In a single row, a warning needs the label's width.
+  const hasScopeLabel = !(isSingleRow && isWarning);
 
   const doneButton = <IconButton icon="check" label="Done" variant="filled" onPress={onDone} />;
   const setlistButton = onOpenSetlist && (
     <Button
-      icon="format-list-numbered"
+      icon={isSingleRow ? undefined : 'format-list-numbered'}
       label="Setlist"
       size="small"
       onPress={onOpenSetlist}
@@ -44,14 +46,16 @@ export function EditorHeader({
   );
   const scopePicker = (
     <View style={styles.scope}>
-      <Text
-        aria-hidden
-        variant="subhead"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        Add to
-      </Text>
+      {hasScopeLabel && (
+        <Text
+          aria-hidden
+          variant="subhead"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          Add to
+        </Text>
+      )}
       <ScopePicker
         label="Add to"
         cueId={editor.newControlCueId}

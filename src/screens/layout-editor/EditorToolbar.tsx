@@ -78,7 +78,7 @@ export function EditorToolbar({ editor, isVertical }: EditorToolbarProps): React
 }
 
 const styles = StyleSheet.create({
-  horizontalToolbar: { flexDirection: 'row', height: TOOLBAR_HEIGHT, paddingHorizontal: 4 },
+  horizontalToolbar: { flexDirection: 'row', height: TOOLBAR_HEIGHT, paddingHorizontal: 8 },
   verticalToolbar: { width: 76, paddingTop: 8 },
   tool: {
     flexGrow: 1,

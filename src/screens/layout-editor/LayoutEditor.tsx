@@ -14,7 +14,7 @@ import { KindPickerSheet } from './sheets/KindPickerSheet';
 import { useLayoutEditor } from './useLayoutEditor';
 
 const TWO_COLUMN_INSPECTOR_HEIGHT = 372;
-const ONE_COLUMN_INSPECTOR_HEIGHT_RATIO = 0.48;
+const ONE_COLUMN_INSPECTOR_HEIGHT_RATIO = 0.51;
 
 interface LayoutEditorProps {
   /** True if the pane has room for a one-row header and a two-column inspector. */

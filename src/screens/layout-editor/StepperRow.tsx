@@ -8,7 +8,6 @@ import { useEndUndoStep } from './useEndUndoStep';
 
 interface StepperRowProps {
   label: string;
-  subtitle?: string;
   value: number;
   range: NumberRange;
   onChange: (value: number) => void;
@@ -17,10 +16,10 @@ interface StepperRowProps {
 }
 
 /** A row that edits a number of the project. It ends the undo step after each step, drag or entry. */
-export function StepperRow({ subtitle, children, ...stepperProps }: StepperRowProps): ReactElement {
+export function StepperRow({ children, ...stepperProps }: StepperRowProps): ReactElement {
   const endUndoStep = useEndUndoStep();
   return (
-    <ListRow title={stepperProps.label} subtitle={subtitle}>
+    <ListRow title={stepperProps.label}>
       {children}
       <NumberStepper {...stepperProps} onEditEnd={endUndoStep} />
     </ListRow>

@@ -10,7 +10,7 @@ import { useNoticeStore, useServices } from '@/src/runtime/appContext';
 import { useApplyEdit, useCurrentCue, useProjectStore } from '@/src/runtime/projectContext';
 import { playImpactHaptic, playSelectionHaptic } from '@/src/services/haptics';
 
-export type EditorSheet =
+type EditorSheet =
   | { name: 'inspector' | 'autoAssign' | 'copyLayout' | 'grid' }
   | { name: 'kindPicker'; cell: GridCell | null };
 

@@ -18,46 +18,41 @@ export function ControlCaption({
   isShared,
   isDuplicate,
 }: ControlCaptionProps): ReactElement {
-  const { text, fontSize, lineHeight, paddingTop, paddingLeft, gap } = layout;
+  const { text, channelText, hasMarkLine, fontSize, lineHeight, paddingTop, paddingLeft, gap } =
+    layout;
+  const textProps = {
+    allowFontScaling: false,
+    numberOfLines: 1,
+    style: [styles.text, { fontSize, lineHeight }],
+  };
+  const marks = (isShared || isDuplicate) && (
+    <View style={[styles.row, { height: lineHeight, gap }]}>
+      {isShared && <Icon name="link-variant" size={fontSize} color="textPrimary" />}
+      {isDuplicate && <Icon name="alert" size={fontSize + 1} color="warning" />}
+    </View>
+  );
+
   return (
     <View
       style={[
         styles.caption,
-        layout.isCompact ? styles.centered : { paddingLeft },
-        layout.isStacked && styles.stacked,
-        layout.isStacked && !layout.isCompact && styles.leading,
-        { paddingTop, columnGap: gap },
+        { paddingTop },
+        layout.isCentered ? styles.centered : { paddingLeft },
       ]}
     >
-      {(isShared || isDuplicate) && (
-        <View style={[styles.marks, { height: lineHeight, gap }]}>
-          {isShared && <Icon name="link-variant" size={fontSize} color="textPrimary" />}
-          {isDuplicate && <Icon name="alert" size={fontSize + 1} color="warning" />}
-        </View>
-      )}
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.text, { fontSize, lineHeight }]}
-      >
-        {text}
-      </Text>
+      <View style={[styles.row, { gap }]}>
+        {!hasMarkLine && marks}
+        <Text {...textProps}>{text}</Text>
+      </View>
+      {channelText !== null && <Text {...textProps}>{channelText}</Text>}
+      {hasMarkLine && marks}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  centered: { justifyContent: 'center' },
-  stacked: { flexDirection: 'column-reverse' },
-  leading: { alignItems: 'flex-start' },
-  marks: { flexDirection: 'row', alignItems: 'center' },
+  caption: { position: 'absolute', top: 0, left: 0, right: 0 },
+  centered: { alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { opacity: 0.85 },
 });

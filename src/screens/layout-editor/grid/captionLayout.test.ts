@@ -15,3 +15,14 @@ test.each([
 
   expect(text).toBe(expectedText);
 });
+
+test('a narrow fader shows a channel other than the default on its own line', () => {
+  const address = { msgType: 'cc', channel: 3, number: 20 } as const;
+
+  const layout = getCaptionLayout(
+    { address, defaultChannel: 1, markCount: 0 },
+    { width: 41, height: 360 },
+  );
+
+  expect(layout).toMatchObject({ text: 'CC 20', channelText: 'Ch 3' });
+});

@@ -4,16 +4,20 @@ import type { MidiAddress } from '@/src/midi/messages';
 import { formatAddress } from '../addressText';
 
 const CHARACTER_WIDTH_EM = 0.6;
-const MIN_REGULAR_SIZE: Size = { width: 84, height: 72 };
-const MIN_TWO_LINE_HEIGHT = 48;
+const MIN_REGULAR_SIDE = 92;
+// The heights from which a control can spare an extra caption line.
+const MIN_HEIGHT_FOR_MARK_LINE = 48;
+const MIN_HEIGHT_FOR_CHANNEL_LINE = 120;
 const REGULAR_METRICS = { fontSize: 13, lineHeight: 18, paddingTop: 8, paddingLeft: 12, gap: 3 };
-const COMPACT_METRICS = { fontSize: 10, lineHeight: 12, paddingTop: 3, paddingLeft: 1, gap: 1 };
+const COMPACT_METRICS = { fontSize: 10, lineHeight: 12, paddingTop: 3, paddingLeft: 7, gap: 1 };
 
 export interface CaptionLayout extends Readonly<typeof REGULAR_METRICS> {
   text: string;
-  isCompact: boolean;
-  /** True if the marks take a second line. */
-  isStacked: boolean;
+  /** A line for a channel other than the default that does not fit in `text`. */
+  channelText: string | null;
+  isCentered: boolean;
+  /** True if the marks go below `text`, not before it. */
+  hasMarkLine: boolean;
   height: number;
 }
 
@@ -28,22 +32,36 @@ export function getCaptionLayout(
   { address, defaultChannel, markCount }: CaptionContent,
   size: Size,
 ): CaptionLayout {
-  const isCompact = size.width < MIN_REGULAR_SIZE.width || size.height < MIN_REGULAR_SIZE.height;
+  const isNarrow = size.width < MIN_REGULAR_SIDE;
+  const isCompact = isNarrow || size.height < MIN_REGULAR_SIDE;
   const metrics = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
   const characterWidth = metrics.fontSize * CHARACTER_WIDTH_EM;
-  const lineLength = (size.width - metrics.paddingLeft - 2) / characterWidth;
+  const lineLength = (size.width - (isNarrow ? 0 : metrics.paddingLeft) - 2) / characterWidth;
   const marksLength = (markCount * (metrics.fontSize + metrics.gap)) / characterWidth;
 
-  const shortText = formatAddress(address, address.channel);
-  const isStacked =
+  const numberText = formatAddress(address, address.channel);
+  const fullText = formatAddress(address, defaultChannel);
+  const channelText = `Ch ${address.channel}`;
+  const hasChannelLine =
+    address.channel !== defaultChannel &&
+    channelText.length <= lineLength &&
+    fullText.length + marksLength > lineLength &&
+    size.height >= MIN_HEIGHT_FOR_CHANNEL_LINE;
+  const hasMarkLine =
     markCount > 0 &&
-    shortText.length + marksLength > lineLength &&
-    size.height >= MIN_TWO_LINE_HEIGHT;
-  const maxLength = isStacked ? lineLength : lineLength - marksLength;
-  const text =
-    [formatAddress(address, defaultChannel), shortText].find(({ length }) => length <= maxLength) ??
-    String(address.number);
+    numberText.length + marksLength > lineLength &&
+    size.height >= MIN_HEIGHT_FOR_MARK_LINE;
 
-  const height = metrics.paddingTop + metrics.lineHeight * (isStacked ? 2 : 1);
-  return { ...metrics, text, isCompact, isStacked, height };
+  const maxLength = hasMarkLine ? lineLength : lineLength - marksLength;
+  const text =
+    [fullText, numberText].find(({ length }) => length <= maxLength) ?? String(address.number);
+  const lineCount = 1 + Number(hasChannelLine) + Number(hasMarkLine);
+  return {
+    ...metrics,
+    text,
+    channelText: hasChannelLine ? channelText : null,
+    isCentered: isNarrow,
+    hasMarkLine,
+    height: metrics.paddingTop + metrics.lineHeight * lineCount,
+  };
 }

@@ -14,7 +14,7 @@ const MIN_DRAG_DISTANCE = 8;
 /** A finger that rests on a cell before lifting still taps it. */
 const MAX_TAP_DURATION_MS = 10_000;
 
-export interface GridGestureHandlers {
+interface GridGestureHandlers {
   onTapCell: (cell: GridCell) => void;
   onDrop: (drag: GridDrag) => void;
 }

@@ -22,7 +22,7 @@ const MESSAGE_TYPE_OPTIONS: SegmentOption<MessageType>[] = [
 ];
 
 const ACTION_NAMES: Record<ControlKind, { press: string; release: string }> = {
-  fader: { press: 'Maximum', release: 'minimum' },
+  fader: { press: 'Max', release: 'min' },
   button: { press: 'Press', release: 'release' },
   smallButton: { press: 'Press', release: 'release' },
   toggle: { press: 'On', release: 'off' },

@@ -37,14 +37,13 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
 
   return (
     <>
-      <StepperRow
-        label="Number"
-        subtitle={msgType === 'note' ? formatNoteName(number) : undefined}
-        value={number}
-        range={DATA_BYTE_RANGE}
-        onChange={setNumber}
-      >
+      <StepperRow label="Number" value={number} range={DATA_BYTE_RANGE} onChange={setNumber}>
         <Button label="Auto-assign" variant="plain" onPress={autoAssignNumber} />
+        {msgType === 'note' && (
+          <Text color="textMuted" style={styles.noteName}>
+            {formatNoteName(number)}
+          </Text>
+        )}
       </StepperRow>
       {listNumberHints(content, form.values).map(({ text, isWarning }) => {
         const color = isWarning ? 'warning' : 'textMuted';
@@ -62,6 +61,8 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  // Wide enough for every name, so that the row does not reflow while the number is stepped.
+  noteName: { minWidth: 42, textAlign: 'right' },
   hint: { flexDirection: 'row', paddingHorizontal: 16, paddingBottom: 8, gap: 6 },
   hintText: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { describeControl } from '@/src/project/layout/controlNames';
 import { findDuplicate } from '@/src/project/layout/controlNumbers';
 import type { Control, ProjectContent } from '@/src/project/types';
 
-export interface NumberHint {
+interface NumberHint {
   text: string;
   isWarning: boolean;
 }
