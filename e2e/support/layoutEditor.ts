@@ -1,9 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { WindowSizeName } from '@/test/windowSizes';
+
 import { getCenter, type Finger, type Point, type TouchScreen } from './touchScreen';
 
 export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** A phone in landscape has Edit in its More menu. */
+export async function enterEditMode(page: Page, size: WindowSizeName = 'tablet'): Promise<void> {
+  if (size !== 'phoneLandscape') return getButton(page, 'Edit').tap();
+  await getButton(page, 'More').tap();
+  await page.getByRole('menuitem', { name: 'Edit' }).tap();
 }
 
 /** Finds a control on the editor's grid. Its accessible name starts with its label. */
