@@ -1,4 +1,3 @@
-import { createFakeTransport, FAKE_ENDPOINTS } from '@/dev/fakeTransport';
 import type { Endpoint, EndpointInfo } from '@/src/connection/Endpoint';
 import { startConnection } from '@/src/connection/startConnection';
 import { createNoticeStore } from '@/src/notices/noticeStore';
@@ -38,18 +37,4 @@ function createMemoryEndpointRepository(initialEndpoints: Endpoint[]): EndpointR
       endpoints = endpoints.filter(({ id }) => id !== endpointId);
     },
   };
-}
-
-/** Turns on Jest's fake timers and starts the connection over fake transports. */
-export async function startFakeConnection(
-  savedEndpoints = [createSavedEndpoint(FAKE_ENDPOINTS.wifiBridge)],
-) {
-  jest.useFakeTimers();
-  const transports = {
-    wifiBridge: createFakeTransport('wifiBridge'),
-    usb: createFakeTransport('usb'),
-  };
-  const connection = startTestConnection(transports, savedEndpoints);
-  await jest.advanceTimersByTimeAsync(0);
-  return { ...connection, wifi: transports.wifiBridge, usb: transports.usb };
 }

@@ -11,7 +11,10 @@ export interface UsbMidi {
   listDestinations: () => Promise<UsbDestination[]>;
   /** `listener` runs when a device is plugged in or removed. */
   onDestinationsChange: (listener: () => void) => Unsubscribe;
-  /** Closes the open destination, then opens `id`. Rejects if it is missing or busy. */
+  /**
+   * Closes any other destination and opens `id`, unless its port is still open. Rejects if it is
+   * missing or busy. Calls must not overlap.
+   */
   openDestination: (id: string) => Promise<void>;
   closeDestination: () => void;
   /** Sends synchronously. Throws if no destination is open or the write fails. */

@@ -1,6 +1,6 @@
 import { FAKE_ENDPOINTS } from '@/dev/fakeTransport';
 import { formatHexBytes } from '@/src/midi/descriptions';
-import { startFakeConnection } from '@/test/startTestConnection';
+import { startFakeConnection } from '@/test/startFakeConnection';
 
 import type { EndpointKind } from './Endpoint';
 

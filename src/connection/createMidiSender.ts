@@ -48,11 +48,7 @@ export function createMidiSender({
 
   function sendMessage(message: MidiMessage, options: SendOptions = {}): boolean {
     const transport = getActiveTransport();
-    const isSent = transport.send(message, () => {
-      markNotConfirmed(id);
-      retryRelease?.();
-      options.onNotConfirmed?.();
-    });
+    const isSent = transport.send(message, handleNotConfirmed);
 
     const id = nextEntryId++;
     const endpointId = transport.getState().target?.id ?? null;
@@ -65,6 +61,12 @@ export function createMidiSender({
       status: isSent ? 'sent' : 'notSent',
     });
     return isSent;
+
+    function handleNotConfirmed(): void {
+      markNotConfirmed(id);
+      retryRelease?.();
+      options.onNotConfirmed?.();
+    }
   }
 
   /** If `message` turned something off at `receiverId`, returns a function that retries that. */

@@ -1,5 +1,6 @@
 import { FAKE_ENDPOINTS } from '@/dev/fakeTransport';
-import { createSavedEndpoint, startFakeConnection } from '@/test/startTestConnection';
+import { startFakeConnection } from '@/test/startFakeConnection';
+import { createSavedEndpoint } from '@/test/startTestConnection';
 
 import { selectLink } from './connectionStore';
 import { describeLinkWarning, getBadgeLabel } from './describeLink';

@@ -8,6 +8,8 @@ const ROUND_TRIP_REPORT_INTERVAL_MS = 1000;
 
 interface UnansweredFrame {
   sendTime: number;
+  /** The monotonic clock stops while the device sleeps, so only this one shows a suspension. */
+  sendWallTime: number;
   onNotConfirmed: (() => void) | undefined;
 }
 
@@ -39,13 +41,17 @@ export function startFrameChannel({
   let timeoutTimer = setTimeout(checkTimeout, HEARTBEAT_TIMEOUT_MS);
   let lastReplyTime = performance.now();
   let lastReportTime = -Infinity;
-  // The monotonic clock stops while the device sleeps, so a suspension shows only in this one.
-  let lastReplyWallTime = Date.now();
+  // The send time of the last answered frame: a reply can wait in a buffer through a suspension.
+  let lastConfirmedWallTime = Date.now();
 
   function sendFrame(frame: Uint8Array<ArrayBuffer>, onNotConfirmed?: () => void): boolean {
     if (socket.readyState !== SOCKET_OPEN_STATE) return false;
     socket.send(frame);
-    unansweredFrames.push({ sendTime: performance.now(), onNotConfirmed });
+    unansweredFrames.push({
+      sendTime: performance.now(),
+      sendWallTime: Date.now(),
+      onNotConfirmed,
+    });
     return true;
   }
 
@@ -65,9 +71,10 @@ export function startFrameChannel({
 
     handleReply() {
       lastReplyTime = performance.now();
-      lastReplyWallTime = Date.now();
       const frame = unansweredFrames.shift();
-      if (!frame || lastReplyTime - lastReportTime < ROUND_TRIP_REPORT_INTERVAL_MS) return;
+      if (!frame) return;
+      lastConfirmedWallTime = frame.sendWallTime;
+      if (lastReplyTime - lastReportTime < ROUND_TRIP_REPORT_INTERVAL_MS) return;
       lastReportTime = lastReplyTime;
       onRoundTrip(Math.max(1, Math.round(lastReplyTime - frame.sendTime)));
     },
@@ -83,7 +90,7 @@ export function startFrameChannel({
     },
 
     verifyHeartbeat() {
-      if (Date.now() - lastReplyWallTime >= HEARTBEAT_TIMEOUT_MS) onTimeout();
+      if (Date.now() - lastConfirmedWallTime >= HEARTBEAT_TIMEOUT_MS) onTimeout();
       else sendHeartbeat();
     },
 

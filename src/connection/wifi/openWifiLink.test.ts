@@ -267,6 +267,16 @@ describe('an open link', () => {
     expect(transport.getState().status).toBe(status);
   });
 
+  test('is not verified by a reply that was buffered through a suspension', () => {
+    jest.advanceTimersByTime(250);
+    jest.setSystemTime(Date.now() + 60_000);
+    socket.emitReply();
+
+    transport.verifyLink();
+
+    expect(transport.getState().status).toBe('reconnecting');
+  });
+
   test.each(['', '{', 'null', '{"type":"future"}'])('ignores the text frame %j', (text) => {
     socket.emitText(text);
 
