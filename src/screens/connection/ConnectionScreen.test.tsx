@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { FakeTransport } from '@/dev/fakeTransport';
+import { createTestCue, createTestCueSend, createTestProject } from '@/test/factories';
 import { advanceTime, createTestServices, renderApp } from '@/test/renderApp';
 
 let services: ReturnType<typeof createTestServices>;
@@ -15,7 +16,7 @@ function openScreen(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ url: '/connection', services, isPaired: true, ...options });
 }
 
-async function pressElement(name: string, role = 'button') {
+async function pressElement(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
@@ -225,4 +226,17 @@ test('a lost USB link says how to restore it', async () => {
   act(() => services.transports.usb.dropConnection());
 
   expect(screen.getByText(/^Check the cable\./)).toBeOnTheScreen();
+});
+
+test('the teaching switch shows the latest message on the Perform screen', async () => {
+  const cues = [createTestCue(), createTestCue({ programSend: createTestCueSend({ number: 5 }) })];
+  const content = createTestProject({ cues });
+  await openScreen({ url: `/project/${content.project.id}`, projects: [content] });
+  await pressElement('Connection: Connected');
+
+  await pressElement('Show messages while performing', 'switch');
+  await pressElement('Back');
+  await pressElement(/^Next cue/);
+
+  expect(within(screen.getByLabelText('Latest messages')).getByText('C0 05')).toBeOnTheScreen();
 });

@@ -23,7 +23,6 @@ import { UsbSection } from './UsbSection';
 import { WifiSection } from './WifiSection';
 
 const MAX_SIDEBAR_WIDTH = 500;
-const MIN_WIDE_LOG_WIDTH = 600;
 
 export function ConnectionScreen(): ReactElement {
   const { isSplit } = useWindowLayout();
@@ -35,7 +34,7 @@ export function ConnectionScreen(): ReactElement {
     <Screen>
       {isSplit ? (
         <SplitView sidebar={<EndpointPane />} sidebarWidth={sidebarWidth}>
-          <MessageLogPane isWide={width - sidebarWidth >= MIN_WIDE_LOG_WIDTH} />
+          <MessageLogPane />
         </SplitView>
       ) : (
         <Pane>

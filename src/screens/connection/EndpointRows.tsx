@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import type { IconName } from '@/src/components/Icon';
@@ -15,6 +16,8 @@ import {
 } from '@/src/connection/endpointList';
 import { useConnectionStore } from '@/src/runtime/appContext';
 import type { ColorName } from '@/src/theme/tokens';
+
+import { useHasWidePanes } from './useHasWidePanes';
 
 interface StatusDisplay {
   label: string;
@@ -65,6 +68,7 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
   const connectEndpoint = useConnectionStore((state) => state.connectEndpoint);
   const disconnectEndpoint = useConnectionStore((state) => state.disconnectEndpoint);
   const [isConfirmingForget, setIsConfirmingForget] = useState(false);
+  const isWide = useHasWidePanes();
   const { label, color, action } = STATUS_DISPLAYS[status];
 
   function handleConnect(): void {
@@ -99,7 +103,7 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
             <Text variant="subhead" color={color}>
               {label}
             </Text>
-            {formatStatusSuffix(props)}
+            {formatStatusSuffix(props, isWide)}
           </>
         }
       >
@@ -112,12 +116,14 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
           />
         )}
         {lastConnectedAt !== null && (
-          <MenuButton
-            label={`More for ${endpoint.name}`}
-            variant="plain"
-            color="textMuted"
-            items={menuItems}
-          />
+          <View style={styles.menuButton}>
+            <MenuButton
+              label={`More for ${endpoint.name}`}
+              variant="plain"
+              color="textMuted"
+              items={menuItems}
+            />
+          </View>
         )}
       </ListRow>
       {isConfirmingForget && (
@@ -127,8 +133,13 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
   );
 }
 
-function formatStatusSuffix({ status, roundTripMs, lastConnectedAt }: EndpointRowProps): string {
-  if (status === 'connected' && roundTripMs !== null) return ` · ${roundTripMs} ms round trip`;
+function formatStatusSuffix(
+  { status, roundTripMs, lastConnectedAt }: EndpointRowProps,
+  isWide: boolean,
+): string {
+  if (status === 'connected' && roundTripMs !== null) {
+    return isWide ? ` · ${roundTripMs} ms round trip` : ` · ${roundTripMs} ms`;
+  }
   if (status === 'notFound' && lastConnectedAt !== null) {
     return ` · last used ${format(lastConnectedAt, 'd MMM')}`;
   }
@@ -160,3 +171,8 @@ function ForgetDialog({ endpoint, onClose }: ForgetDialogProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's empty touch area overlaps the row's padding, which leaves more room for the name.
+  menuButton: { marginLeft: -12, marginRight: -12 },
+});

@@ -13,6 +13,7 @@ import { playSelectionHaptic } from '@/src/services/haptics';
 import { MAX_BAR_FONT_SCALE } from '@/src/theme/typography';
 
 import { MessageSummary } from './MessageSummary';
+import { useHasWidePanes } from './useHasWidePanes';
 
 const TEST_NOTE = { number: 60, velocity: 127 };
 const LOG_DESCRIPTION = `The last ${MAX_LOG_ENTRY_COUNT}, newest first`;
@@ -27,8 +28,9 @@ function useSendTestNote(): () => void {
   };
 }
 
-/** The log as the detail pane of a tablet. `isWide` gives the time its own column. */
-export function MessageLogPane({ isWide }: { isWide: boolean }): ReactElement {
+/** The log as the detail pane of a tablet. */
+export function MessageLogPane(): ReactElement {
+  const isWide = useHasWidePanes();
   const { entries, clearEntries } = useMessageLogStore((state) => state);
   const sendTestNote = useSendTestNote();
 
@@ -40,7 +42,7 @@ export function MessageLogPane({ isWide }: { isWide: boolean }): ReactElement {
             Messages
           </Text>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {LOG_DESCRIPTION}
+            {isWide ? LOG_DESCRIPTION : 'Newest first'}
           </Text>
         </View>
         <Button label="Clear" onPress={clearEntries} disabled={entries.length === 0} />
@@ -86,6 +88,7 @@ export function MessageLogSection(): ReactElement {
 
 interface MessageRowProps {
   entry: MessageLogEntry;
+  /** Gives the time its own column. */
   isWide: boolean;
 }
 
