@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { useFadeInStyle } from '@/src/hooks/useFadeInStyle';
 import { RADII } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/useTheme';
-
-const FADE_IN_MS = 180;
 
 /** The raised surface of a dialog, a menu or a notice. */
 export function FloatingCard({ style, ...props }: ViewProps): ReactElement {
   const { colors } = useTheme();
+  const fadeInStyle = useFadeInStyle();
   return (
     <Animated.View
-      entering={FadeIn.duration(FADE_IN_MS)}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.separator }, style]}
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: colors.separator },
+        style,
+        fadeInStyle,
+      ]}
       {...props}
     />
   );

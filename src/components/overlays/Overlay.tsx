@@ -9,11 +9,11 @@ import {
   useState,
 } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
+import { useFadeInStyle } from '@/src/hooks/useFadeInStyle';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
-import { TRANSITION_MS } from '@/src/theme/tokens';
 import { BackgroundContext, useTheme } from '@/src/theme/useTheme';
 
 import { AboveKeyboard } from '../AboveKeyboard';
@@ -61,27 +61,18 @@ interface OverlayProps {
 /** Shows `children` above the screen for as long as it is mounted. */
 export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): null {
   const id = useId();
-  const { colors } = useTheme();
   const setLayers = useRequiredContext(SetLayersContext, 'SetLayersContext');
   useAndroidBackButton(onClose);
 
   useLayoutEffect(() => {
     const content = (
       <BackgroundContext value="surface">
-        <Animated.View
-          entering={FadeIn.duration(TRANSITION_MS)}
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: isDimmed ? colors.scrim : INVISIBLE_SCRIM },
-          ]}
-        >
-          <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
-        </Animated.View>
+        <Scrim isDimmed={isDimmed} onPress={onClose} />
         <AboveKeyboard>{children}</AboveKeyboard>
       </BackgroundContext>
     );
     setLayers((layers) => new Map(layers).set(id, content));
-  }, [id, setLayers, children, onClose, isDimmed, colors]);
+  }, [id, setLayers, children, onClose, isDimmed]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -89,6 +80,17 @@ export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): n
   }, [id, setLayers]);
 
   return null;
+}
+
+function Scrim({ isDimmed, onPress }: { isDimmed: boolean; onPress: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const fadeInStyle = useFadeInStyle();
+  const backgroundColor = isDimmed ? colors.scrim : INVISIBLE_SCRIM;
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, fadeInStyle]}>
+      <Pressable role="button" aria-label="Dismiss" onPress={onPress} style={styles.fill} />
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
