@@ -10,7 +10,7 @@ import { readSourceWindowAsset } from '../src/window/bundleWindowAssets';
 import { createPrintingMidiSystem } from './callbackMidiSystem';
 import { createDevConfigDirectory, removeDevConfigDirectory } from './devConfigDirectory';
 
-export interface DevBridge {
+interface DevBridge {
   /** Differs from the requested port if that was taken or 0. */
   port: number;
   windowUrl: string;

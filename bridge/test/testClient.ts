@@ -22,7 +22,7 @@ export interface Credentials {
   secret: string;
 }
 
-export const DEV_CREDENTIALS: Credentials = { clientId: DEV_CLIENT_ID, secret: DEV_SECRET };
+const DEV_CREDENTIALS: Credentials = { clientId: DEV_CLIENT_ID, secret: DEV_SECRET };
 
 type MessageOfType<Type> = Extract<BridgeMessage, { type: Type }>;
 

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { type Command, startProcess, type TestProcess } from '@/bridge/test/childProcess';
 
 /** A host with its own network stack and its own /run, so that nothing reaches the real ones. */
-export interface IsolatedHost {
+interface IsolatedHost {
   pid: number | undefined;
   /** Runs a shell script to completion and returns its output. */
   runScript: (script: string) => string;

@@ -7,7 +7,7 @@ export const ALL_INTERFACES_HOST = '0.0.0.0';
 /** Node has no network change event. */
 const ADDRESS_POLL_INTERVAL_MS = 5000;
 
-export interface AddressWatcher {
+interface AddressWatcher {
   getAddresses: () => string[];
   stop: () => void;
 }

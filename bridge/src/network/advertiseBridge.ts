@@ -12,7 +12,7 @@ interface AdvertisementOptions {
   onError: (error: unknown) => void;
 }
 
-export interface Advertisement {
+interface Advertisement {
   /** Tells browsing devices that the bridge has gone. */
   stop: () => Promise<void>;
 }

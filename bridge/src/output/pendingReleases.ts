@@ -7,7 +7,7 @@ const UNPLUG_LATENCY_MS = 500;
  * The releases that may not have reached the device. A write to an unplugged port succeeds, so a
  * release stays pending until a later poll finds the same port still present.
  */
-export interface PendingReleases {
+interface PendingReleases {
   addRelease: (message: MidiMessage) => void;
   /** Adds a Note Off. Any other written message supersedes the release of its address. */
   trackMessage: (message: MidiMessage, isWritten: boolean) => void;

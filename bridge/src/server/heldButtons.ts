@@ -7,7 +7,7 @@ import {
 } from '@/src/midi/messages';
 
 /** The momentary buttons that one client has pressed and not released. */
-export interface HeldButtons {
+interface HeldButtons {
   /** Applies to later presses. A button that is already held stays held until its release. */
   setMomentaryAddresses: (addresses: readonly MidiAddress[]) => void;
   /** Returns true if `message` released a held button. */

@@ -1,6 +1,6 @@
 const WINDOW_DURATION_MS = 1000;
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one event at `timeMs`. Returns false if it exceeds the limit. */
   tryAcquire: (timeMs: number) => boolean;
 }

@@ -8,7 +8,7 @@ import type { ClientRegistry } from './clientRegistry';
 import { createClientSocket } from './clientSocket';
 import { MAX_FRAME_BYTES } from './limits';
 
-export interface ClientServer {
+interface ClientServer {
   port: number;
   /** Releases every held button synchronously, then closes the sockets. */
   stop: () => Promise<void>;

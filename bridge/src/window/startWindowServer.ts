@@ -24,7 +24,7 @@ interface WindowServerOptions {
   runCommand: (command: WindowCommand) => void;
 }
 
-export interface WindowServer {
+interface WindowServer {
   /** `http://127.0.0.1:<port>/<token>/`. Relative URLs carry the token to every other request. */
   url: string;
   /** Sends the state to the open windows after a short delay. */
