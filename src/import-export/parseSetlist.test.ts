@@ -153,6 +153,13 @@ describe('columns', () => {
     ]);
   });
 
+  test('takes the first column of tempos even if some are unreadable', () => {
+    expect(parseSetlist('Opener,120,60\nStorm,TBD,64').cues).toMatchObject([
+      { tempo: 120 },
+      { tempo: null },
+    ]);
+  });
+
   test('does not take a repeating first column for the titles', () => {
     expect(parseTitles('First,Opener,G\nFirst,Storm,D\nFirst,Tide,A')).toEqual([
       'Opener',
@@ -199,6 +206,8 @@ describe('titles', () => {
     ['Opener - The Examples\nStorm - Reprise', ['Opener - The Examples', 'Storm - Reprise']],
     ['Title\n"Wait, Wait"\nOpener', ['Wait, Wait', 'Opener']],
     ['1) Opener\n2) 1979\n10.Storm', ['Opener', '1979', 'Storm']],
+    ['Set 1\n1. Opener\nSet 2\n1. Storm\nBows', ['Opener', 'Storm', 'Bows']],
+    ['Preset,House open\nStorm,Thunder', ['Preset', 'Storm']],
     ['01 - Opener\n02 - Storm', ['Opener', 'Storm']],
     ['1 Opener\n2 99 Steps', ['Opener', '99 Steps']],
     ['1.\tOpener\n2.\tStorm', ['Opener', 'Storm']],

@@ -111,5 +111,5 @@ function findSceneColumn(columns: readonly Column[]): Column | undefined {
 function isTempoColumn({ cells }: Column): boolean {
   const isCounting =
     cells.length > 1 && cells.every((cell, index) => Number(cell) === Number(cells[0]) + index);
-  return !isCounting && isTrueForMost(cells, isTempoCell);
+  return !isCounting && cells.filter(isTempoCell).length >= Math.max(1, cells.length / 2);
 }

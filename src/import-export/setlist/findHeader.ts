@@ -40,5 +40,7 @@ export function findHeader(rows: readonly SetlistRow[]): SetlistRow | undefined 
   const topRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT + 1);
   const firstWideRow = topRows.find((row) => listFilledCells(row).length > 1);
   if (!firstWideRow) return topRows.find(({ cells }) => SINGLE_COLUMN_HEADER.test(cells.join('')));
-  return countHeaderNames(firstWideRow) > 0 ? firstWideRow : undefined;
+  // A theatre's first cue is often called "Preset".
+  const startsWithPreset = matchHeaderName(firstWideRow.cells[0] ?? '')?.kind === 'program';
+  return !startsWithPreset && countHeaderNames(firstWideRow) > 0 ? firstWideRow : undefined;
 }

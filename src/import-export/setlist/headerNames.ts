@@ -32,7 +32,7 @@ const HEADER_PATTERNS: readonly (readonly [HeaderKind, RegExp])[] = [
   ['key', /\bkey\b/],
   ['mode', /^(mode|scale|maj(or)? min(or)?)$/],
   ['scene', /^(act )?(scene|sc|szene|escena|scena) ?(#|no|nr|num|number|id)?$/],
-  ['scene', /^((lx|sound|light|lighting|sfx) )?(cue|q|lx|sq) ?(#|no|nr|num|number|id)?$/],
+  ['scene', /^((lx|sound|light|lighting|sfx) )?(cue|q|lx|sq|target) ?(#|no|nr|num|number|id)?$/],
   ['rowNumber', /^((song|track|item) )?(#|no|nr|num|number|order|pos|position|index)$/],
   ['title', /^((song|track|cue|hymn|item) ?)?(titles?|titel|titre|titulo|titolo)$/],
   ['title', /^(song|track|cue|hymn) ?name$|^(name of )?songs?$/],

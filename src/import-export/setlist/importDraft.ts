@@ -2,7 +2,7 @@ import { detectColumnRoles } from './detectColumnRoles';
 import { sampleColumn } from './rows';
 import type { ColumnRole, SetlistTable } from './types';
 
-const EXAMPLE_CELL_COUNT = 3;
+const EXAMPLE_CELL_COUNT = 2;
 
 /** A table and the meaning of its columns, which users can correct before they import it. */
 export interface ImportDraft {

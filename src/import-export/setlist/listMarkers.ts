@@ -1,5 +1,3 @@
-import { isTrueForMost } from './rows';
-
 /** "1. ", "1) ", "(1) ", "#1 ", "1: ", "1 - ", "1.Opener" and bullets, but not "5:15" or "1-2-3". */
 const LIST_MARKER =
   /^(?:\(?\d{1,4}[a-z]?[.):](?:\s+|(?=[^\d\s]))|#\d{1,4}[.:]?\s+|\d{1,3}\s*[-–—]\s+|[-–—*+]\s+|[•·◦▪●]\s*)(?=\S)/;
@@ -10,11 +8,11 @@ export function hasListMarker(text: string): boolean {
 }
 
 /**
- * Returns the pattern of the numbers or bullets that most of `titles` start with, or null. A bare
+ * Returns the pattern of the numbers or bullets that `titles` start with, or null. A bare
  * number is a marker only if the numbers count up, so "99 Steps" keeps its own.
  */
 export function detectListMarker(titles: readonly string[]): RegExp | null {
-  if (isTrueForMost(titles, hasListMarker)) return LIST_MARKER;
+  if (titles.filter(hasListMarker).length >= Math.min(2, titles.length)) return LIST_MARKER;
 
   const numbers = titles
     .filter((title) => LEADING_NUMBER.test(title))

@@ -16,3 +16,9 @@ test('readSetlistFile refuses a file above 5 MB', async () => {
 
   await expect(readSetlistFile(file)).rejects.toThrow('5 MB');
 });
+
+test('readSetlistFile says where a project file is imported', async () => {
+  await expect(readSetlistFile(createTestFile('Tour.cuelight.json', '{}'))).rejects.toThrow(
+    'list of shows',
+  );
+});

@@ -9,6 +9,11 @@ const NOT_UTF8_MESSAGE =
 
 /** Returns the text of a CSV or TSV file, or throws an `ImportError` that says what to do. */
 export async function readSetlistFile(file: ReadableFile): Promise<string> {
+  if (file.name.endsWith('.json')) {
+    throw new ImportError(
+      'This is a project file, not a spreadsheet. Import it from your list of shows.',
+    );
+  }
   const text = await readTextFile(file, MAX_SPREADSHEET_BYTES).catch((cause: unknown) => {
     throw cause instanceof TextEncodingError ? new ImportError(NOT_UTF8_MESSAGE, { cause }) : cause;
   });

@@ -13,6 +13,7 @@ test.each([
   ['f♯ minor', 'F# minor'],
   ['B-flat major', 'Bb major'],
   ['bb', 'Bb major'],
+  ['Key of A', 'A major'],
   [' b ', 'B major'],
 ])('parseMusicalKey reads %j as %s', (text, expectedKey) => {
   expect(parseMusicalKey(text)).toBe(expectedKey);

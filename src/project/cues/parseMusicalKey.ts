@@ -4,7 +4,7 @@ const PITCH_CLASS_COUNT = 12;
 const PITCH_CLASSES: Record<string, number> = { c: 0, d: 2, e: 4, f: 5, g: 7, a: 9, b: 11 };
 // A "b" is a flat only directly after the letter: "A-B" and "A B" are two keys.
 const KEY_PATTERN =
-  /^([a-g])(?:[\s-]*(#|♯|sharp)|(b|[\s-]*(?:♭|flat)))?\s*(?:(-|-?(?:m|mi|min|minor))|-?(?:ma|maj|major))?\.?$/;
+  /^(?:key(?: of|:)? )?([a-g])(?:[\s-]*(#|♯|sharp)|(b|[\s-]*(?:♭|flat)))?\s*(?:(-|-?(?:m|mi|min|minor))|-?(?:ma|maj|major))?\.?$/;
 
 /** Returns the key whose tonic is `semitoneCount` semitones above C, or below it if negative. */
 export function getMusicalKey(semitoneCount: number, isMinor: boolean): MusicalKey {
