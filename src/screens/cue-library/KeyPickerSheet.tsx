@@ -49,8 +49,8 @@ export function KeyPickerSheet({
     <Sheet
       title="Key"
       onClose={onClose}
-      left={<Button label={emptyLabel} onPress={() => pickKey(null)} />}
-      right={<Button label="Cancel" onPress={onClose} />}
+      left={<Button label="Cancel" onPress={onClose} />}
+      right={<Button label={emptyLabel} onPress={() => pickKey(null)} />}
     >
       <FormScrollView>
         <SearchField

@@ -20,10 +20,16 @@ interface CueDetailFieldsProps {
   control: Control<CueFormValues>;
   /** Focuses the title on mount. */
   autoFocus: boolean;
+  /** A change discards the text that is still being typed into the tempo. */
+  loadCount: number;
 }
 
 /** Return moves from the title to the scene number, the tempo and the notes. */
-export function CueDetailFields({ control, autoFocus }: CueDetailFieldsProps): ReactElement {
+export function CueDetailFields({
+  control,
+  autoFocus,
+  loadCount,
+}: CueDetailFieldsProps): ReactElement {
   const sceneRef = useRef<TextFieldHandle>(null);
   const tempoRef = useRef<TextFieldHandle>(null);
   const notesRef = useRef<TextFieldHandle>(null);
@@ -54,7 +60,12 @@ export function CueDetailFields({ control, autoFocus }: CueDetailFieldsProps): R
             />
           )}
         />
-        <TempoRow ref={tempoRef} control={control} onSubmit={() => notesRef.current?.focus()} />
+        <TempoRow
+          key={loadCount}
+          ref={tempoRef}
+          control={control}
+          onSubmit={() => notesRef.current?.focus()}
+        />
         <KeyRow control={control} />
       </ListSection>
       <ListSection title="Notes">
@@ -79,11 +90,11 @@ export function CueDetailFields({ control, autoFocus }: CueDetailFieldsProps): R
   );
 }
 
-function TitleField({
-  control,
-  autoFocus,
-  onSubmit,
-}: CueDetailFieldsProps & { onSubmit: () => void }): ReactElement {
+interface TitleFieldProps extends Pick<CueDetailFieldsProps, 'control' | 'autoFocus'> {
+  onSubmit: () => void;
+}
+
+function TitleField({ control, autoFocus, onSubmit }: TitleFieldProps): ReactElement {
   return (
     <Controller
       control={control}

@@ -220,6 +220,17 @@ describe('Send when selected', () => {
     expect(services.transports.wifiBridge.sentMessages).toEqual([]);
   });
 
+  test('"Save and add another" does not carry messages over to the next cue', async () => {
+    await renderCueLibrary([], { query: '?new=1', size: 'phone' });
+    await typeText('Title', 'Opener');
+    await pressElement('button', 'Add message');
+    await pressElement('button', 'Done');
+
+    await pressElement('button', 'Save and add another');
+
+    expect(screen.queryByText('Program 1')).toBeNull();
+  });
+
   test('Test says when nothing is connected', async () => {
     await renderOpenerForm();
 

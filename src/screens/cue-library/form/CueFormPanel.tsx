@@ -42,12 +42,16 @@ export function CueFormPanel({ editor }: { editor: CueEditor }): ReactElement {
   };
   const body = (
     <>
-      {/* The key returns each cue's form to the top, without the previous cue's half-typed numbers. */}
+      {/* Consecutive new cues share one form, so the keyboard stays up between them. */}
       <FormScrollView
-        key={editor.loadCount}
+        key={editor.cue?.id}
         contentStyle={isSplit && isFormWide && styles.wideContent}
       >
-        <CueDetailFields control={editor.control} autoFocus={editor.cue === null} />
+        <CueDetailFields
+          control={editor.control}
+          autoFocus={editor.cue === null}
+          loadCount={editor.loadCount}
+        />
         <SendListSection control={editor.control} />
       </FormScrollView>
       {!isFormWide && addAnotherButton}

@@ -4,6 +4,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { NumberStepper } from '@/src/components/NumberStepper';
 import { formatNoteName } from '@/src/midi/descriptions';
+import { getCcHint } from '@/src/project/layout/ccMeanings';
 import {
   CHANNEL_RANGE,
   DATA_BYTE_RANGE,
@@ -27,9 +28,10 @@ export interface SendFieldsProps {
 
 export function SendFields({ send, onChange }: SendFieldsProps): ReactElement {
   const isProgramChange = send.type === 'programChange';
+  const ccHint = send.type === 'cc' ? getCcHint(send.number) : null;
   return (
     <>
-      <ListSection>
+      <ListSection footer={ccHint?.text} footerColor={ccHint?.isWarning ? 'warning' : 'textMuted'}>
         {isProgramChange ? (
           <ProgramRow send={send} onChange={onChange} />
         ) : (

@@ -6,6 +6,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
 import { Sheet } from '@/src/components/overlays/Sheet';
 import { SegmentedControl, type SegmentOption } from '@/src/components/SegmentedControl';
+import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { createCueSend } from '@/src/project/cues/sendList';
 import type { CueSendType } from '@/src/project/types';
 
@@ -35,10 +36,11 @@ export function SendSheet({
   onRemove,
   onClose,
 }: SendSheetProps): ReactElement {
+  const { isSplit } = useWindowLayout();
   return (
     <Sheet
       title={`Message ${index + 1} of ${sendCount}`}
-      isFullHeight
+      isFullHeight={!isSplit}
       maxWidth={520}
       onClose={onClose}
       left={

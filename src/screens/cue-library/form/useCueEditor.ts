@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 
 import { type CueFields, updateCue } from '@/src/project/cues/cueEdits';
@@ -53,7 +53,7 @@ export function useCueEditor(
   const cue = useProjectStore(
     ({ content }) => content.cues.find(({ id }) => id === target?.cueId) ?? null,
   );
-  const { control, formState, handleSubmit, reset } = useForm<CueFormValues>({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm<CueFormValues>({
     defaultValues: cue ? getCueFormValues(cue) : EMPTY_CUE_FORM,
     resolver: yupResolver(CUE_FORM_SCHEMA),
   });
@@ -66,11 +66,25 @@ export function useCueEditor(
   });
   useEffect(() => followCue(cue), [cue]);
 
-  function loadForm(nextTarget: FormTarget | null, values = EMPTY_CUE_FORM): void {
-    reset(values);
-    setTarget(nextTarget);
-    setLoadCount((count) => count + 1);
-  }
+  const loadForm = useCallback(
+    (nextTarget: FormTarget | null, values = EMPTY_CUE_FORM) => {
+      reset(values, { keepFieldsRef: true });
+      if (nextTarget?.cueId === null) setFocus('title');
+      setTarget(nextTarget);
+      setLoadCount((count) => count + 1);
+    },
+    [reset, setFocus],
+  );
+
+  // Every row receives this, so a new function would render them all on each search keystroke.
+  const openForm = useCallback(
+    (nextCue: Cue | null) => {
+      if (nextCue && nextCue === cue) return;
+      const values = nextCue ? getCueFormValues(nextCue) : EMPTY_CUE_FORM;
+      runGuarded(() => loadForm({ cueId: nextCue?.id ?? null }, values));
+    },
+    [cue, loadForm, runGuarded],
+  );
 
   function saveFields(fields: CueFields): boolean {
     if (!cue) return addCues([fields]);
@@ -99,11 +113,7 @@ export function useCueEditor(
     savedTitle: target?.savedTitle,
     loadCount,
     discardPrompt,
-    openForm(nextCue) {
-      if (!nextCue) runGuarded(() => loadForm({ cueId: null }));
-      else if (nextCue !== cue)
-        runGuarded(() => loadForm({ cueId: nextCue.id }, getCueFormValues(nextCue)));
-    },
+    openForm,
     cancelForm: () => runGuarded(() => loadForm(null)),
     saveAndClose: () => submitForm(() => loadForm(null)),
     saveAndAddAnother: () =>

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 export interface DiscardPrompt {
   onDiscard: () => void;
@@ -23,11 +23,16 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     setPendingAction({ run: () => navigation.dispatch(data.action) });
   });
 
-  return {
-    runGuarded(action) {
+  const runGuarded = useCallback(
+    (action: () => void) => {
       if (hasUnsavedChanges) setPendingAction({ run: action });
       else action();
     },
+    [hasUnsavedChanges],
+  );
+
+  return {
+    runGuarded,
     discardPrompt: pendingAction && {
       onClose: () => setPendingAction(null),
       onDiscard() {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/src/components/Icon';
-import { ListSection, RowSeparator } from '@/src/components/ListSection';
+import { Chip } from '@/src/components/Chip';
+import { ListSection } from '@/src/components/ListSection';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
@@ -28,9 +28,11 @@ export function ColumnSection({ draft, onChange }: ColumnSectionProps): ReactEle
 
   return (
     <ListSection title="Columns" footer="Tap a column to change what it means.">
-      {listDraftColumns(draft).map((column) => (
-        <ColumnRow key={column.index} column={column} onPress={() => setOpenColumn(column)} />
-      ))}
+      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.columns}>
+        {listDraftColumns(draft).map((column) => (
+          <ColumnCard key={column.index} column={column} onPress={() => setOpenColumn(column)} />
+        ))}
+      </ScrollView>
       <SwitchRow
         title={`Row ${firstRowNumber} names the columns`}
         subtitle={draft.table.preambleRows.length > 0 && 'The rows above it are left out.'}
@@ -48,38 +50,40 @@ export function ColumnSection({ draft, onChange }: ColumnSectionProps): ReactEle
   );
 }
 
-function ColumnRow({
-  column: { name, role, exampleCells },
-  onPress,
-}: {
+interface ColumnCardProps {
   column: DraftColumn;
   onPress: () => void;
-}): ReactElement {
-  const roleColor = role === 'ignored' ? 'textMuted' : 'tint';
+}
+
+function ColumnCard({
+  column: { name, role, exampleCells },
+  onPress,
+}: ColumnCardProps): ReactElement {
+  const isIgnored = role === 'ignored';
   return (
-    <Touchable aria-label={`${name}: ${ROLE_LABELS[role]}`} onPress={onPress} style={styles.row}>
-      <RowSeparator />
-      <View style={styles.titles}>
-        <Text numberOfLines={1}>{name}</Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {exampleCells.join(' · ') || 'Empty'}
+    <Touchable aria-label={`${name}: ${ROLE_LABELS[role]}`} onPress={onPress} style={styles.column}>
+      <Chip label={ROLE_LABELS[role]} trailingIcon="chevron-down" isSelected={!isIgnored} />
+      <View style={styles.cells}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={isIgnored ? 'textMuted' : 'textPrimary'}
+          numberOfLines={1}
+        >
+          {name}
         </Text>
+        {exampleCells.map((cell, index) => (
+          <Text key={index} variant="caption" color="textMuted" numberOfLines={1}>
+            {cell}
+          </Text>
+        ))}
       </View>
-      <Text weight="medium" color={roleColor}>
-        {ROLE_LABELS[role]}
-      </Text>
-      <Icon name="unfold-more-horizontal" size={20} color={roleColor} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 16,
-    paddingVertical: 5,
-    gap: 4,
-  },
-  titles: { flex: 1, paddingRight: 8 },
+  columns: { padding: 12, gap: 8 },
+  column: { alignItems: 'flex-start', gap: 6 },
+  cells: { maxWidth: 140, paddingLeft: 12 },
 });

@@ -7,6 +7,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { ListSection, RowSeparator } from '@/src/components/ListSection';
 import { Text } from '@/src/components/Text';
 import type { ImportDraft } from '@/src/import-export/setlist/importDraft';
+import type { CueFields } from '@/src/project/cues/cueEdits';
 import { useProjectStore } from '@/src/runtime/projectContext';
 import { CueRowLabel } from '@/src/screens/shared/CueRowLabel';
 import { formatCount } from '@/src/utils/text';
@@ -36,8 +37,8 @@ export function ImportPreview({
       ListHeaderComponent={
         <View style={styles.header}>
           {problem !== null && <ProblemBanner message={problem} />}
-          {warnings.length > 0 && <WarningSection warnings={warnings} />}
           <ColumnSection draft={draft} onChange={onDraftChange} />
+          {warnings.length > 0 && <WarningSection warnings={warnings} />}
           {cues.length > 0 && (
             <Text role="heading" variant="headline" style={styles.cuesTitle}>
               {formatCount(cues.length, 'cue')} to add
@@ -45,14 +46,25 @@ export function ImportPreview({
           )}
         </View>
       }
-      renderItem={({ item: cue, index }) => (
-        <View accessible style={styles.cueRow}>
-          <RowSeparator />
-          <CueRowLabel cue={{ ...cue, position: firstPosition + index }} />
-          <SendSummary cue={cue} />
-        </View>
-      )}
+      renderItem={({ item, index }) => <PreviewRow cue={item} position={firstPosition + index} />}
     />
+  );
+}
+
+function PreviewRow({ cue, position }: { cue: CueFields; position: number }): ReactElement {
+  return (
+    <View accessible style={styles.cueRow}>
+      <RowSeparator />
+      <CueRowLabel cue={{ ...cue, position }} />
+      <View style={styles.cueDetails}>
+        <SendSummary cue={cue} />
+        {cue.notes !== null && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {cue.notes}
+          </Text>
+        )}
+      </View>
+    </View>
   );
 }
 
@@ -92,6 +104,7 @@ const styles = StyleSheet.create({
     paddingRight: 32,
     gap: 8,
   },
+  cueDetails: { alignItems: 'flex-end', maxWidth: '35%' },
   warningRow: { flexDirection: 'row', paddingHorizontal: 16, paddingVertical: 10, gap: 10 },
   warningText: { flex: 1 },
 });

@@ -74,7 +74,7 @@ export function ImportSheet({ onAddCues, onClose }: ImportSheetProps): ReactElem
       <Sheet
         title="Import cues"
         isFullHeight={preview !== null}
-        maxWidth={680}
+        maxWidth={720}
         onClose={requestClose}
         {...stepProps}
       />

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -84,6 +85,16 @@ describe('edits', () => {
     fireEvent(screen.getByLabelText('Position of Storm'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
+    await advanceTime(0);
+
+    expect(listCueTitles()).toEqual(['Opener', 'Storm', 'Café Noir']);
+  });
+
+  test('a drag follows the taller rows of a large text size', async () => {
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
+    await advanceTime(0);
+
+    fireGestureHandler(getByGestureTestId(`drag-${cues[2].id}`), [{ translationY: -128 }]);
     await advanceTime(0);
 
     expect(listCueTitles()).toEqual(['Opener', 'Storm', 'Café Noir']);

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
 import type { Cue, CueFilter } from '@/src/project/types';
@@ -9,6 +9,7 @@ import { isCueFilterActive } from '@/src/screens/shared/useCueSearch';
 import { useLibraryLayout } from '../useLibraryLayout';
 import { CueRow } from './CueRow';
 import { DraggedRow } from './DraggedRow';
+import { getRowShift } from './dragGeometry';
 import { MoveCueDialog } from './MoveCueDialog';
 import { ShiftedRow } from './ShiftedRow';
 import { useCueDrag } from './useCueDrag';
@@ -27,7 +28,7 @@ export interface CueListProps {
   onOpenCue: (cue: Cue) => void;
 }
 
-export function CueList({
+export const CueList = memo(function CueList({
   cues,
   filter,
   selectedCueId,
@@ -39,13 +40,14 @@ export function CueList({
   const [size, handleLayout] = useMeasuredSize();
   const viewportHeight = size?.height ?? 0;
   const [drag, dragController] = useCueDrag(listRef, { cues, rowHeight, viewportHeight });
-  const rowActions = useRowActions(listRef);
+  const isFiltered = isCueFilterActive(filter);
+  const rowActions = useRowActions(listRef, isFiltered);
   const [cueToMove, setCueToMove] = useState<Cue | null>(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
   const scrollToCue = useEffectEvent((cueId: string | null) => {
     const index = cues.findIndex(({ id }) => id === cueId);
-    if (index >= 0 && !isCueFilterActive(filter))
+    if (index >= 0 && !isFiltered)
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
 
@@ -57,6 +59,30 @@ export function CueList({
     if (isLoaded) scrollToCue(revealedCueId);
   }, [isLoaded, revealedCueId]);
 
+  function renderRow({ item: cue }: ListRenderItemInfo<Cue>): ReactElement {
+    const shift = drag ? getRowShift(cue.position, drag.cue.position, drag.dropIndex) : 0;
+    return (
+      <ShiftedRow
+        rowHeight={rowHeight}
+        shift={shift}
+        isDragActive={drag !== null}
+        isHidden={cue.id === drag?.cue.id}
+      >
+        <CueRow
+          cue={cue}
+          displayedPosition={cue.position + shift}
+          isSelected={cue.id === selectedCueId}
+          isDraggable={!isFiltered}
+          showsSends={isListWide}
+          dragController={dragController}
+          onOpen={onOpenCue}
+          onAskPosition={setCueToMove}
+          {...rowActions}
+        />
+      </ShiftedRow>
+    );
+  }
+
   return (
     <View testID="cue-list-area" onLayout={handleLayout} style={styles.viewport}>
       <FlashList
@@ -65,22 +91,10 @@ export function CueList({
         keyExtractor={(cue) => cue.id}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         scrollEnabled={drag === null}
         onLoad={() => setIsLoaded(true)}
-        renderItem={({ item: cue, index }) => (
-          <ShiftedRow index={index} rowHeight={rowHeight} drag={drag}>
-            <CueRow
-              cue={cue}
-              isSelected={cue.id === selectedCueId}
-              isDraggable={!isCueFilterActive(filter)}
-              showsSends={isListWide}
-              dragController={dragController}
-              onOpen={onOpenCue}
-              onAskPosition={setCueToMove}
-              {...rowActions}
-            />
-          </ShiftedRow>
-        )}
+        renderItem={renderRow}
       />
       {drag && (
         <DraggedRow
@@ -99,7 +113,7 @@ export function CueList({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/Button';
@@ -49,10 +49,15 @@ function EmptyList(actions: LibraryActions): ReactElement {
   );
 }
 
-function SearchableList({ onFilterChange, ...listProps }: SearchableListProps): ReactElement {
-  const { filter } = listProps;
+function SearchableList({
+  filter,
+  onFilterChange,
+  ...listProps
+}: SearchableListProps): ReactElement {
   const cueCount = useProjectStore((state) => state.content.cues.length);
   const cues = useCueSearch(filter);
+  // The query starts after the keystroke's render, so the rows stay out of that render.
+  const listFilter = useDeferredValue(filter);
 
   return (
     <>
@@ -63,7 +68,7 @@ function SearchableList({ onFilterChange, ...listProps }: SearchableListProps): 
         </Text>
       )}
       {cues.length > 0 ? (
-        <CueList cues={cues} {...listProps} />
+        <CueList cues={cues} filter={listFilter} {...listProps} />
       ) : (
         <EmptyState
           icon="magnify"

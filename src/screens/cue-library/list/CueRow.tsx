@@ -14,6 +14,8 @@ import type { RowActions } from './useRowActions';
 
 interface CueRowProps extends RowActions {
   cue: Cue;
+  /** During a drag, the position that the cue would have after the drop. */
+  displayedPosition: number;
   isSelected: boolean;
   isDraggable: boolean;
   showsSends: boolean;
@@ -24,6 +26,7 @@ interface CueRowProps extends RowActions {
 
 export const CueRow = memo(function CueRow({
   cue,
+  displayedPosition,
   isSelected,
   isDraggable,
   showsSends,
@@ -45,7 +48,7 @@ export const CueRow = memo(function CueRow({
         onPress={() => actions.onOpen(cue)}
         style={styles.content}
       >
-        <CueRowLabel cue={cue} />
+        <CueRowLabel cue={{ ...cue, position: displayedPosition }} />
         {showsSends && <SendSummary cue={cue} />}
       </Touchable>
       <MenuButton

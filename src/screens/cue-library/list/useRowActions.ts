@@ -17,7 +17,10 @@ export interface RowActions {
 }
 
 /** Returns the edits that a row offers. Each is one undo step, and animates the list. */
-export function useRowActions(listRef: RefObject<FlashListRef<Cue> | null>): RowActions {
+export function useRowActions(
+  listRef: RefObject<FlashListRef<Cue> | null>,
+  isFiltered: boolean,
+): RowActions {
   const { createUuid } = useServices();
   const showNotice = useNoticeStore((state) => state.showNotice);
   const applyEdit = useApplyEdit();
@@ -35,7 +38,10 @@ export function useRowActions(listRef: RefObject<FlashListRef<Cue> | null>): Row
     }
 
     return {
-      onMove: (cue, toIndex) => applyAnimatedEdit((content) => moveCue(content, cue.id, toIndex)),
+      onMove(cue, toIndex) {
+        applyAnimatedEdit((content) => moveCue(content, cue.id, toIndex));
+        if (!isFiltered && listRef.current) revealRow(listRef.current, toIndex);
+      },
       onDuplicate: (cue) =>
         applyAnimatedEdit((content) => duplicateCue(content, cue.id, createUuid)),
       onDelete(cue) {
@@ -43,5 +49,11 @@ export function useRowActions(listRef: RefObject<FlashListRef<Cue> | null>): Row
         showNotice(`Deleted “${cue.title}”. Undo brings it back.`);
       },
     };
-  }, [listRef, applyEdit, createUuid, showNotice, isMotionReduced]);
+  }, [listRef, isFiltered, applyEdit, createUuid, showNotice, isMotionReduced]);
+}
+
+function revealRow(list: FlashListRef<Cue>, index: number): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index <= startIndex || index >= endIndex)
+    void list.scrollToIndex({ index, viewPosition: 0.5 });
 }
