@@ -118,7 +118,7 @@ export const scenes: Scene[] = [
   {
     name: 'layout-inspector-fader',
     async show(context) {
-      await inspectSampleControl(context, 'Filter');
+      await inspectSampleControl(context, 'Piano');
       await context.page.getByRole('textbox', { name: 'Number' }).fill('121');
       await context.page.getByText('Max sends').scrollIntoViewIfNeeded();
     },

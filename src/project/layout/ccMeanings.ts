@@ -19,3 +19,18 @@ export function getCcMeaning(number: number): string | null {
 export function isChannelModeNumber(number: number): boolean {
   return number >= FIRST_CHANNEL_MODE_NUMBER;
 }
+
+export interface NumberHint {
+  text: string;
+  isWarning: boolean;
+}
+
+/** Tells the user what instruments do with CC `number`. Null if it has no standard meaning. */
+export function getCcHint(number: number): NumberHint | null {
+  if (isChannelModeNumber(number)) {
+    return { text: `CC ${number} silences or resets many instruments.`, isWarning: true };
+  }
+  const meaning = getCcMeaning(number);
+  if (meaning === null) return null;
+  return { text: `CC ${number} is ${meaning} on most instruments.`, isWarning: false };
+}

@@ -36,13 +36,7 @@ export function EditorHeader({
 
   const doneButton = <IconButton icon="check" label="Done" variant="filled" onPress={onDone} />;
   const setlistButton = onOpenSetlist && (
-    <Button
-      icon={isSingleRow ? undefined : 'format-list-numbered'}
-      label="Setlist"
-      size="small"
-      onPress={onOpenSetlist}
-      style={styles.setlistButton}
-    />
+    <Button label="Setlist" size="small" onPress={onOpenSetlist} style={styles.setlistButton} />
   );
   const scopePicker = (
     <View style={styles.scope}>

@@ -79,7 +79,7 @@ export function EditorToolbar({ editor, isVertical }: EditorToolbarProps): React
 
 const styles = StyleSheet.create({
   horizontalToolbar: { flexDirection: 'row', height: TOOLBAR_HEIGHT, paddingHorizontal: 8 },
-  verticalToolbar: { width: 76, paddingTop: 8 },
+  verticalToolbar: { width: 80, paddingTop: 8, paddingRight: 8 },
   tool: {
     flexGrow: 1,
     flexShrink: 1,

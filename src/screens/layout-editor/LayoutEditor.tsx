@@ -83,7 +83,7 @@ export function LayoutEditor({ isWide, onDone, onOpenSetlist }: LayoutEditorProp
 
 const styles = StyleSheet.create({
   editor: { flex: 1 },
-  body: { flex: 1, overflow: 'hidden' },
+  body: { flex: 1, marginTop: 4, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   bottomInspector: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
   sideInspector: { width: 390, maxWidth: '58%', marginTop: 8 },

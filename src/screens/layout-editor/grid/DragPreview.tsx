@@ -69,6 +69,6 @@ export function DragPreview({
 
 const styles = StyleSheet.create({
   preview: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  face: { position: 'absolute', opacity: 0.9, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.4)' },
+  face: { position: 'absolute', boxShadow: '0 8px 24px rgba(0, 0, 0, 0.4)' },
   dropArea: { position: 'absolute', alignItems: 'flex-end', padding: 2, borderWidth: 2 },
 });

@@ -16,6 +16,8 @@ import { StepperRow } from '../StepperRow';
 import { NumberRow } from './NumberRow';
 import type { ControlForm } from './useControlForm';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const MESSAGE_TYPE_OPTIONS: SegmentOption<MessageType>[] = [
   { label: MESSAGE_TYPE_NAMES.cc, value: 'cc' },
   { label: MESSAGE_TYPE_NAMES.note, value: 'note' },
@@ -107,7 +109,7 @@ function MessageSummary({ control }: { control: Control }): ReactElement {
 function HexBytes({ message }: { message: MidiMessage }): ReactElement {
   return (
     <Text variant="monoCaption" color="textMuted">
-      {formatHexBytes(message)}
+      {formatHexBytes(message).replaceAll(' ', NO_BREAK_SPACE)}
     </Text>
   );
 }

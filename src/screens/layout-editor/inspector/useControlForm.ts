@@ -1,12 +1,9 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { object } from 'yup';
 
 import { type ControlSettings, setControlSettings } from '@/src/project/layout/editControl';
 import { CONTROL_SCHEMAS } from '@/src/project/schemas';
 import type { Control } from '@/src/project/types';
 import { useApplyEdit } from '@/src/runtime/projectContext';
-
-const CONTROL_SCHEMA = object(CONTROL_SCHEMAS);
 
 export interface ControlForm {
   values: Control;
@@ -16,7 +13,10 @@ export interface ControlForm {
   typeField: ControlForm['setField'];
 }
 
-/** The inspector's form. Each valid change is applied at once, and the form follows undo. */
+/**
+ * The inspector's form. Each valid change is applied at once, and the form follows undo. It has no
+ * resolver, because an asynchronous check would apply a step after its undo step had ended.
+ */
 export function useControlForm(control: Control): ControlForm {
   const applyEdit = useApplyEdit();
   const form = useForm<Control>({ values: control });
@@ -27,8 +27,8 @@ export function useControlForm(control: Control): ControlForm {
     value: ControlSettings[keyof ControlSettings],
     mergeKey?: string,
   ): void {
+    if (!CONTROL_SCHEMAS[name].isValidSync(value)) return;
     form.setValue(name, value);
-    if (!CONTROL_SCHEMA.isValidSync(form.getValues())) return;
     applyEdit((content) => setControlSettings(content, control.id, { [name]: value }), mergeKey);
   }
 
