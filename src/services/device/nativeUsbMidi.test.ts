@@ -20,6 +20,9 @@ function createFixture() {
   return { nativeModule, usbMidi: createNativeUsbMidi(nativeModule) };
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test("sendBytes writes synchronously to the open destination's handle", async () => {
   const { nativeModule, usbMidi } = createFixture();
   await usbMidi.openDestination(SECOND_ID);
@@ -47,11 +50,35 @@ test('sendBytes throws after a busy port failed to open', async () => {
   expect(() => usbMidi.sendBytes(PROGRAM_CHANGE)).toThrow('requires an open USB destination');
 });
 
+test.each([
+  [249, []],
+  [250, [['3:0']]],
+])('%i ms after closeDestination, the closed ports are %j', async (elapsedMs, expectedCalls) => {
+  const { nativeModule, usbMidi } = createFixture();
+  await usbMidi.openDestination(FIRST_ID);
+
+  usbMidi.closeDestination();
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(nativeModule.closePort.mock.calls).toEqual(expectedCalls);
+});
+
+test('openDestination does not open a port that is still closing', async () => {
+  const { nativeModule, usbMidi } = createFixture();
+  await usbMidi.openDestination(FIRST_ID);
+  usbMidi.closeDestination();
+
+  void usbMidi.openDestination(FIRST_ID);
+  await jest.advanceTimersByTimeAsync(249);
+
+  expect(nativeModule.openPort).toHaveBeenCalledTimes(1);
+});
+
 test('openDestination closes the previous port', async () => {
   const { nativeModule, usbMidi } = createFixture();
   await usbMidi.openDestination(FIRST_ID);
 
-  await usbMidi.openDestination(SECOND_ID);
+  await Promise.all([usbMidi.openDestination(SECOND_ID), jest.runAllTimersAsync()]);
 
   expect(nativeModule.closePort.mock.calls).toEqual([['3:0']]);
 });
@@ -70,7 +97,7 @@ test('openDestination opens the new handle after a replug', async () => {
   await usbMidi.openDestination(FIRST_ID);
   nativeModule.listPorts.mockResolvedValue([createAndroidMidiPort({ handle: '7:0' })]);
 
-  await usbMidi.openDestination(FIRST_ID);
+  await Promise.all([usbMidi.openDestination(FIRST_ID), jest.runAllTimersAsync()]);
 
   expect(nativeModule.openPort).toHaveBeenLastCalledWith('7:0');
 });

@@ -1,14 +1,21 @@
 import type { UsbMidiModule } from '@/modules/usb-midi/UsbMidiModule';
 import type { UsbMidi } from '@/src/connection/UsbMidi';
+import { waitForTimeout } from '@/src/utils/timers';
 
 import { selectUsbPorts } from './usbPorts';
 
+/** Android discards what is still queued when a port closes, such as a disconnect's Note Offs. */
+const CLOSE_DELAY_MS = 250;
+
 export function createNativeUsbMidi(nativeModule: UsbMidiModule): UsbMidi {
   let openHandle: string | null = null;
+  let pendingClose = Promise.resolve();
 
   function closeDestination(): void {
-    if (openHandle !== null) nativeModule.closePort(openHandle);
+    const handle = openHandle;
+    if (handle === null) return;
     openHandle = null;
+    pendingClose = waitForTimeout(CLOSE_DELAY_MS).then(() => nativeModule.closePort(handle));
   }
 
   async function openDestination(id: string): Promise<void> {
@@ -19,6 +26,7 @@ export function createNativeUsbMidi(nativeModule: UsbMidiModule): UsbMidi {
 
     closeDestination();
     if (!port) throw new Error(`No USB destination has id ${id}`);
+    await pendingClose;
     await nativeModule.openPort(port.handle);
     openHandle = port.handle;
   }
