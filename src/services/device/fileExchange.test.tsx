@@ -50,6 +50,12 @@ test.each(['Tour.cuelight.json', '100% Live #2.cuelight.json', 'Tournée 冬.cue
   },
 );
 
+test('shareFile escapes square brackets in the URI', async () => {
+  await fileExchange.shareFile('Tour [2027].cuelight.json', '{}');
+
+  expect(getSharedFile().uri).toContain('/Tour%20%5B2027%5D.cuelight.json');
+});
+
 test('shareFile replaces an earlier export of the same name', async () => {
   await fileExchange.shareFile('Tour.cuelight.json', '{"cues":[]}');
 

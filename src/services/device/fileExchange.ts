@@ -23,8 +23,9 @@ async function openFile(url: string): Promise<ReadableFile> {
 }
 
 async function shareFile(fileName: string, text: string): Promise<void> {
+  // `new File(directory, name)` leaves "[", "]" and "^" unescaped, and Android rejects that URI.
+  const file = new File(Paths.cache.uri + encodeURIComponent(fileName));
   // The file stays until the OS clears the cache: a receiving app can read it after the sheet closes.
-  const file = new File(Paths.cache, fileName);
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'application/json' });
 }
