@@ -9,6 +9,7 @@ function createFixture(overrides: Partial<ICloudEntry> = {}) {
     sizeBytes: 120,
     modifiedAtMs: 5000,
     isUpToDate: true,
+    isUploaded: true,
     ...overrides,
   };
   const nativeModule = {
@@ -59,6 +60,15 @@ test("listFiles does not report a placeholder's own size", async () => {
   const { syncDirectory } = createFixture({ name: '.Tour.cuelight.json.icloud' });
 
   expect(await syncDirectory.listFiles()).toMatchObject([{ sizeBytes: null }]);
+});
+
+test.each([
+  ['Tour.cuelight.json', false],
+  ['.Tour.cuelight.json.icloud', true],
+])('without an upload status, %p is listed with isUploaded %p', async (name, isUploaded) => {
+  const { syncDirectory } = createFixture({ name, isUploaded: false });
+
+  expect(await syncDirectory.listFiles()).toMatchObject([{ isUploaded }]);
 });
 
 test('listFiles succeeds when a download fails to start', async () => {

@@ -51,6 +51,7 @@ function describeEntry(entry: ICloudEntry): SyncFile {
     sizeBytes: isPlaceholder ? null : entry.sizeBytes,
     modifiedAtMs: entry.modifiedAtMs,
     isDownloaded: entry.isUpToDate && !isPlaceholder,
+    isUploaded: entry.isUploaded || isPlaceholder,
     isConflictVersion: entry.conflictVersionId !== null,
   };
 }

@@ -118,7 +118,21 @@ test('replaceFile rejects if the provider leaves old trailing bytes', async () =
   const { nativeModule, syncDirectory } = await createFixture();
   nativeModule.readDocument.mockResolvedValue('{}"cues":[]}');
 
-  await expect(syncDirectory.replaceFile(DOCUMENT.uri, '{}')).rejects.toThrow('differs');
+  const replacement = Promise.all([
+    syncDirectory.replaceFile(DOCUMENT.uri, '{}'),
+    jest.runAllTimersAsync(),
+  ]);
+
+  await expect(replacement).rejects.toThrow('differs');
+});
+
+test('createFile keeps a document whose provider stores the write late', async () => {
+  const { nativeModule, syncDirectory } = await createFixture();
+  nativeModule.readDocument.mockResolvedValueOnce('');
+
+  await Promise.all([syncDirectory.createFile(DOCUMENT.name, '{}'), jest.runAllTimersAsync()]);
+
+  expect(nativeModule.deleteDocument).not.toHaveBeenCalled();
 });
 
 test('createFile deletes the new document if writing it fails', async () => {

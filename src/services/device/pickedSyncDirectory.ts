@@ -1,14 +1,16 @@
 import type { DocumentTreeModule, TreeDocument } from '@/modules/document-tree/DocumentTreeModule';
 import type { KeyValueStorage } from '@/src/services/Services';
 import type { SyncFile, SyncFolder } from '@/src/sync/SyncFolder';
+import { waitForTimeout } from '@/src/utils/timers';
 
 const TREE_URI_STORAGE_KEY = 'syncDirectoryUri';
 const LOCAL_STORAGE_URI_PREFIXES = [
   'content://com.android.externalstorage.documents/',
   'content://com.android.providers.downloads.documents/',
 ];
-const LISTING_RETRY_DELAY_MS = 500;
+const RETRY_DELAY_MS = 500;
 const MAX_LISTING_ATTEMPTS = 20;
+const MAX_VERIFICATION_ATTEMPTS = 10;
 
 interface PickedSyncDirectoryOptions {
   nativeModule: DocumentTreeModule;
@@ -78,13 +80,21 @@ async function listFiles(nativeModule: DocumentTreeModule, treeUri: string): Pro
     const { documents, isLoading } = await nativeModule.listDocuments(treeUri);
     if (!isLoading)
       return documents.filter(({ isDirectory }) => !isDirectory).map(describeDocument);
-    await new Promise((resolve) => setTimeout(resolve, LISTING_RETRY_DELAY_MS));
+    await waitForTimeout(RETRY_DELAY_MS);
   }
   throw new Error(`${treeUri} was still loading after ${MAX_LISTING_ATTEMPTS} listings`);
 }
 
 function describeDocument({ uri, name, sizeBytes, modifiedAtMs }: TreeDocument): SyncFile {
-  return { id: uri, name, sizeBytes, modifiedAtMs, isDownloaded: true, isConflictVersion: false };
+  return {
+    id: uri,
+    name,
+    sizeBytes,
+    modifiedAtMs,
+    isDownloaded: true,
+    isUploaded: true,
+    isConflictVersion: false,
+  };
 }
 
 /** Some providers refuse mode "wt" and others do not truncate, so the result is read back. */
@@ -98,7 +108,18 @@ async function writeDocument(
   } catch {
     await nativeModule.writeDocument(uri, text, 'rwt');
   }
-  if ((await nativeModule.readDocument(uri)) !== text) {
-    throw new Error(`The content of ${uri} differs from the text that was written`);
+  await verifyDocument(nativeModule, uri, text);
+}
+
+/** A provider can store a write after its stream has closed, so the first read may be stale. */
+async function verifyDocument(
+  nativeModule: DocumentTreeModule,
+  uri: string,
+  expectedText: string,
+): Promise<void> {
+  for (let attemptIndex = 0; attemptIndex < MAX_VERIFICATION_ATTEMPTS; attemptIndex += 1) {
+    if ((await nativeModule.readDocument(uri)) === expectedText) return;
+    await waitForTimeout(RETRY_DELAY_MS);
   }
+  throw new Error(`The content of ${uri} differs from the text that was written`);
 }
