@@ -55,6 +55,7 @@ test('autolinking finds the local iOS modules', () => {
 test('autolinking finds the local Android modules', () => {
   assert.deepEqual(kotlinClassesByModule, {
     'document-tree': ['app.cuelight.documenttree.DocumentTreeModule'],
+    'pedal-focus': ['app.cuelight.pedalfocus.PedalFocusPackage'],
     'usb-midi': ['app.cuelight.usbmidi.UsbMidiModule'],
     'websocket-options': ['app.cuelight.websocketoptions.WebSocketOptionsPackage'],
   });
