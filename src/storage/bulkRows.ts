@@ -5,7 +5,11 @@ import type { Database, SqlValue } from './Database';
 /** Bounds the size of one JSON parameter and the time for which it blocks the JavaScript thread. */
 const MAX_ROWS_PER_STATEMENT = 2000;
 
-type ColumnType = 'scalar' | 'boolean' | 'json';
+/** Babel compiles the shorter `\p{Cs}` to a pattern that also matches the preceding character. */
+const LONE_SURROGATES = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+/** `text` is what users type or import. Ids, enums and numbers are `scalar`. */
+type ColumnType = 'scalar' | 'text' | 'boolean' | 'json';
 
 /** Maps each field of `Row` to the type of the column with the same name. */
 export type Columns<Row> = Readonly<Record<keyof Row & string, ColumnType>>;
@@ -84,7 +88,15 @@ export function formatRowSource<Row>(table: Table<Row>): string {
 
 export function serializeRows<Row>(table: Table<Row>, rows: readonly Row[]): string {
   const columnNames = listColumnNames(table);
-  return JSON.stringify(rows.map((row) => columnNames.map((name) => row[name])));
+  return JSON.stringify(
+    rows.map((row) => columnNames.map((name) => prepareValue(row[name], table.columns[name]))),
+  );
+}
+
+/** UTF-8 has no lone surrogates. SQLite would store three bytes that read back as three U+FFFD. */
+function prepareValue(value: unknown, type: ColumnType): unknown {
+  if (type !== 'text' || typeof value !== 'string') return value;
+  return value.replace(LONE_SURROGATES, '\ufffd');
 }
 
 async function runInBatches<Row>(

@@ -22,11 +22,11 @@ const CUES: Table<Cue> = {
     id: 'scalar',
     projectId: 'scalar',
     position: 'scalar',
-    title: 'scalar',
-    sceneNumber: 'scalar',
+    title: 'text',
+    sceneNumber: 'text',
     tempo: 'scalar',
     key: 'scalar',
-    notes: 'scalar',
+    notes: 'text',
     useSharedLayout: 'boolean',
     programSend: 'json',
     delayedSends: 'json',
@@ -35,7 +35,7 @@ const CUES: Table<Cue> = {
 
 const SEARCHABLE_CUES: Table<SearchableCue> = {
   ...CUES,
-  columns: { ...CUES.columns, searchText: 'scalar' },
+  columns: { ...CUES.columns, searchText: 'text' },
 };
 
 export function selectCues(database: Database, projectId: string): Promise<Cue[]> {

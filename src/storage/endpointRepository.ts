@@ -10,7 +10,7 @@ const ENDPOINTS: Table<Endpoint> = {
   columns: {
     id: 'scalar',
     kind: 'scalar',
-    name: 'scalar',
+    name: 'text',
     host: 'scalar',
     port: 'scalar',
     lastConnectedAt: 'scalar',

@@ -54,6 +54,21 @@ test.each([
   expect(await repository.readProject(content.project.id)).toEqual(content);
 });
 
+test.each(['a\ud83c', 'a\udfb9'])('the lone surrogate in %j stays one character', async (text) => {
+  const content = createTestProject({
+    project: { name: text },
+    cues: [createTestCue({ title: text, sceneNumber: text, notes: text })],
+    controls: [createTestControl({ label: text })],
+  });
+  const { repository } = await createFixture(content);
+
+  expect(await repository.readProject(content.project.id)).toMatchObject({
+    project: { name: 'a\ufffd' },
+    cues: [{ title: 'a\ufffd', sceneNumber: 'a\ufffd', notes: 'a\ufffd' }],
+    controls: [{ label: 'a\ufffd' }],
+  });
+});
+
 describe('insertProject', () => {
   test('writes 5,500 rows in fewer than 10 statements', async () => {
     const { repository, databases } = await openStorageFixture();

@@ -21,7 +21,7 @@ const PROJECT_CONTENT: Table<Project & ProjectVersion> = {
   primaryKey: ['id'],
   columns: {
     id: 'scalar',
-    name: 'scalar',
+    name: 'text',
     createdAt: 'scalar',
     updatedAt: 'scalar',
     defaultChannel: 'scalar',
