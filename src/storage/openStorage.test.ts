@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { EMPTY_CUE_FILTER } from '@/src/project/defaults';
 import { createTestProject } from '@/test/factories';
+import { createMemoryStorage } from '@/test/fakeDevice';
 import expectedVersion1 from '@/test/fixtures/database-v1.expected.json';
 import { createStorageServices, openStorageFixture, relaunchStorage } from '@/test/storageFixture';
 
@@ -14,6 +15,8 @@ const PAGE_SIZE_BYTES = 4096;
 
 const VERSION_1_FILE = readFileSync(path.join(__dirname, '../../test/fixtures/database-v1.db'));
 const DAMAGED_FILE = Buffer.from(VERSION_1_FILE).fill(0xff, PAGE_SIZE_BYTES);
+/** The first three pages hold the schema and the project table. */
+const DAMAGED_CUES_FILE = Buffer.from(VERSION_1_FILE).fill(0xff, 3 * PAGE_SIZE_BYTES);
 const NEWER_FILE = Buffer.from(VERSION_1_FILE);
 NEWER_FILE.writeUInt32BE(999, USER_VERSION_OFFSET);
 
@@ -69,6 +72,7 @@ test('a newer database rejects with NewerDatabaseError', async () => {
 test.each([
   ['a newer database', NEWER_FILE, 'got 999'],
   ['a damaged database', DAMAGED_FILE, 'malformed'],
+  ['a database with a damaged cue table', DAMAGED_CUES_FILE, 'malformed'],
 ])('%s is refused without a change', async (_description, bytes, expectedMessage) => {
   const services = await createServicesWithFile(bytes);
 
@@ -96,6 +100,17 @@ describe('switchToNewDatabase', () => {
     const { databases } = await createProjectInNewDatabase();
 
     expect(DAMAGED_FILE.equals(databases.readFile())).toBe(true);
+  });
+
+  test('finds the same database after a restored backup, which lacks key-value storage', async () => {
+    const { storage, services } = await createProjectInNewDatabase();
+    await storage.close();
+    const restoredServices = { ...services, keyValueStorage: createMemoryStorage() };
+
+    await switchToNewDatabase(restoredServices);
+
+    const { listProjectNames } = await openStorageFixture(restoredServices);
+    expect(await listProjectNames()).toEqual(['Tour']);
   });
 
   test('applies to later launches', async () => {

@@ -8,14 +8,14 @@ import { createEndpointRepository } from './endpointRepository';
 import { migrateDatabase } from './migrateDatabase';
 import { openProject } from './openProject';
 import { createProjectRepository } from './projectRepository';
-import { selectProjectRecords } from './projectRows';
+import { selectProjectSummaries } from './projectSummaries';
 import { purgeExpiredProjects } from './recentlyDeleted';
 import { createStorageContext } from './storageContext';
 import { createSyncRepository } from './syncRepository';
 import type { AppStorage } from './types';
 
 export const DEFAULT_DATABASE_FILE_NAME = 'cuelight.db';
-const FILE_NAME_STORAGE_KEY = 'databaseFileName';
+const FILE_NUMBER_STORAGE_KEY = 'databaseFileNumber';
 
 type StorageServices = Pick<
   Services,
@@ -62,21 +62,30 @@ export async function openStorage(options: StorageOptions): Promise<AppStorage> 
   };
 }
 
-/** Makes `openStorage` use a new, empty database beside the current file, which stays as it is. */
-export function switchToNewDatabase(services: StorageServices): Promise<void> {
-  const fileName = `cuelight-${services.createUuid()}.db`;
-  return services.keyValueStorage.setItem(FILE_NAME_STORAGE_KEY, fileName);
+/**
+ * Makes `openStorage` use the next database, beside the current file, which stays as it is. Files
+ * are numbered so that the same step finds that database again if the stored number is lost: an iOS
+ * backup includes the files but not key-value storage.
+ */
+export async function switchToNewDatabase(services: StorageServices): Promise<void> {
+  const nextFileNumber = (await readFileNumber(services)) + 1;
+  await services.keyValueStorage.setItem(FILE_NUMBER_STORAGE_KEY, String(nextFileNumber));
+}
+
+async function readFileNumber(services: StorageServices): Promise<number> {
+  return Number((await services.keyValueStorage.getItem(FILE_NUMBER_STORAGE_KEY)) ?? 1);
 }
 
 async function openCurrentDatabase(services: StorageServices): Promise<Database> {
-  const fileName = await services.keyValueStorage.getItem(FILE_NAME_STORAGE_KEY);
-  const database = await services.openDatabase(fileName ?? DEFAULT_DATABASE_FILE_NAME);
+  const fileNumber = await readFileNumber(services);
+  const fileName = fileNumber === 1 ? DEFAULT_DATABASE_FILE_NAME : `cuelight-${fileNumber}.db`;
+  const database = await services.openDatabase(fileName);
   try {
     // Reading must work on a full disk: no temporary files, and no WAL, which creates files on open.
     await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY');
     await migrateDatabase(database);
-    // A damaged project table must fail here, where the app can offer a new database.
-    await selectProjectRecords(database);
+    // Damage that breaks the project list must fail here, where the app can offer a new database.
+    await selectProjectSummaries(database, new Map(), 'true');
     return database;
   } catch (error) {
     await database.closeAsync();
