@@ -35,7 +35,7 @@ export function createPreviewSyncFolder(): SyncFolder {
     const files: SyncFile[] = [];
     for await (const name of (await openDirectory()).keys()) {
       const { size, lastModified } = await openFile(name);
-      const flags = { isDownloaded: true, isConflictVersion: false };
+      const flags = { isDownloaded: true, isUploaded: true, isConflictVersion: false };
       files.push({ id: name, name, sizeBytes: size, modifiedAtMs: lastModified, ...flags });
     }
     return files;

@@ -44,7 +44,7 @@ export function createFakeSyncFolder({ needsDirectory = false } = {}): FakeSyncF
 
   function addFile(name: string, text: string, fields: Partial<SyncFile> = {}): string {
     const id = `file-${writeCount}`;
-    const flags = { isDownloaded: true, isConflictVersion: false };
+    const flags = { isDownloaded: true, isUploaded: true, isConflictVersion: false };
     files.set(id, { id, name, ...flags, ...recordWrite(text), ...fields });
     return id;
   }

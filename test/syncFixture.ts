@@ -1,10 +1,11 @@
+import { parseProjectFile } from '@/src/import-export/projectFile';
 import type { ProjectContent } from '@/src/project/types';
 import { startSync } from '@/src/sync/startSync';
 import type { SyncFolder } from '@/src/sync/SyncFolder';
 import type { SyncState } from '@/src/sync/types';
 
 import { createFakeNetworkMonitor } from './fakeDevice';
-import { createFakeSyncFolder } from './fakeSyncFolder';
+import { createFakeSyncFolder, type FakeSyncFolder } from './fakeSyncFolder';
 import { createStorageServices, openStorageFixture } from './storageFixture';
 
 export type SyncDevice = Awaited<ReturnType<typeof launchSyncDevice>>;
@@ -46,4 +47,9 @@ export async function launchSyncedPair(content: ProjectContent) {
   if (!initialFile) throw new Error(`project ${content.project.id} was not uploaded`);
   syncDirectory.operations.length = 0;
   return { syncDirectory, tablet, phone, initialFile };
+}
+
+/** Returns the project name inside each file, oldest file first. */
+export function listRemoteNames(syncDirectory: FakeSyncFolder): string[] {
+  return syncDirectory.getFiles().map(({ text }) => parseProjectFile(text).project.name);
 }

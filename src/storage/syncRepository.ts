@@ -17,16 +17,18 @@ import type { SyncRepository } from './types';
 export function createSyncRepository(context: StorageContext, autosave: Autosave): SyncRepository {
   const { enqueueTask, drafts } = context;
 
+  function listOpenProjectIds(): string[] {
+    return Array.from(drafts.values())
+      .filter(({ openCount }) => openCount > 0)
+      .map(({ content }) => content.project.id);
+  }
+
   return {
     flushEdits: autosave.flushDrafts,
     onLocalEdit: context.localEdits.subscribe,
     onProjectClose: context.projectCloses.subscribe,
     listTombstones: () => enqueueTask(selectTombstones),
-
-    listOpenProjectIds: () =>
-      Array.from(drafts.values())
-        .filter(({ openCount }) => openCount > 0)
-        .map(({ content }) => content.project.id),
+    listOpenProjectIds,
 
     async listLocalProjects() {
       const records = await enqueueTask(selectProjectRecords);
@@ -38,15 +40,18 @@ export function createSyncRepository(context: StorageContext, autosave: Autosave
       }));
     },
 
-    readVersionedContent: (projectId) =>
-      enqueueTask(
-        async (database) => drafts.get(projectId)?.saved ?? findSavedProject(database, projectId),
-      ),
+    readProjectForUpload: (projectId) =>
+      enqueueTask(async (database) => {
+        const record = await findProjectRecord(database, projectId);
+        if (!record?.syncEnabled || record.deletedAt !== null) return null;
+        return drafts.get(projectId)?.saved ?? readSavedProject(database, record);
+      }),
 
     mergeProject: (projectId, merge) =>
       enqueueTask(async (database) => {
-        if (drafts.has(projectId)) return;
-        const saved = await findSavedProject(database, projectId);
+        if (listOpenProjectIds().length > 0 || drafts.has(projectId)) return;
+        const record = await findProjectRecord(database, projectId);
+        const saved = record && (await readSavedProject(database, record));
         const { merged, conflictCopy } = merge(saved);
         await runTransaction(database, async () => {
           if (conflictCopy) await saveConflictCopy(database, conflictCopy);
@@ -55,14 +60,6 @@ export function createSyncRepository(context: StorageContext, autosave: Autosave
         context.listChanges.emit();
       }),
   };
-}
-
-async function findSavedProject(
-  database: Database,
-  projectId: string,
-): Promise<SavedProject | null> {
-  const record = await findProjectRecord(database, projectId);
-  return record && readSavedProject(database, record);
 }
 
 /** Another device's identical copy may be here already, and may since be edited or deleted. */

@@ -90,10 +90,11 @@ export interface SyncRepository {
   listLocalProjects: () => Promise<LocalProject[]>;
   /** Returns the last vector of each permanently deleted project, by project id. */
   listTombstones: () => Promise<Map<string, VersionVector>>;
-  readVersionedContent: (projectId: string) => Promise<VersionedContent | null>;
+  /** Returns null if the project is missing or deleted, or has `syncEnabled` off. */
+  readProjectForUpload: (projectId: string) => Promise<VersionedContent | null>;
   /**
    * Saves the result of `merge` in one transaction, restoring the project if it was deleted.
-   * Changes nothing while the project is open or has unsaved edits.
+   * Changes nothing while any project is open, or this one has unsaved edits.
    */
   mergeProject: (
     projectId: string,

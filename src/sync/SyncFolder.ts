@@ -9,6 +9,8 @@ export interface SyncFile {
   readonly modifiedAtMs: number | null;
   /** False while the content is only in the cloud. Listing the file starts its download. */
   readonly isDownloaded: boolean;
+  /** False while the cloud lacks this device's last write. True if the drive does not report it. */
+  readonly isUploaded: boolean;
   /** True for a version that iCloud set aside when two devices wrote the file at once. */
   readonly isConflictVersion: boolean;
 }
@@ -20,7 +22,8 @@ export interface SyncFolder {
   /** Lets the user pick the directory; false if cancelled. Null where the directory is fixed. */
   pickDirectory: (() => Promise<boolean>) | null;
   listFiles: () => Promise<SyncFile[]>;
-  readFile: (id: string) => Promise<string>;
+  /** Returns null if the content is not UTF-8, as when it ends in the middle of a character. */
+  readFile: (id: string) => Promise<string | null>;
   createFile: (name: string, text: string) => Promise<void>;
   replaceFile: (id: string, text: string) => Promise<void>;
   removeConflictVersion: (id: string) => Promise<void>;

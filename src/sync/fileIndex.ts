@@ -42,11 +42,7 @@ export async function loadFileIndex(keyValueStorage: KeyValueStorage): Promise<F
     async saveIndex(files) {
       if (!hasChanged) return;
       hasChanged = false;
-      // A skipped file is read again after a launch, because an updated app may understand it.
-      const keptEntries = files
-        .flatMap(({ id }) => entries.get(id) ?? [])
-        .filter(({ description }) => description.kind !== 'skipped');
-      const json = JSON.stringify(keptEntries);
+      const json = JSON.stringify(files.flatMap(({ id }) => entries.get(id) ?? []));
       await keyValueStorage.setItem(INDEX_STORAGE_KEY, json).catch(() => undefined);
     },
   };

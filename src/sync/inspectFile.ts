@@ -32,17 +32,17 @@ export async function inspectFile(context: InspectionContext, file: SyncFile): P
   if (context.isProjectOpen() && !mayBeOwnUpload(context, file)) return skipFile('projectOpen');
 
   // Drives fetch a file when it is read, and one that fails to arrive must not hold up the others.
-  const text = await context.syncDirectory.readFile(file.id).catch(() => null);
-  if (text === null) return skipFile('downloading');
-  const inspection = await inspectText(context, text);
+  const text = await context.syncDirectory.readFile(file.id).catch(() => undefined);
+  if (text === undefined) return skipFile('downloading');
+  const inspection = text === null ? skipFile('unreadableFile') : await inspectText(context, text);
   context.fileIndex.setDescription(file, inspection.description);
   return inspection;
 }
 
 function isSufficient(context: InspectionContext, description: FileDescription): boolean {
   if (context.isProjectOpen() || description.kind === 'export') return true;
-  if (description.kind === 'skipped') return description.reason !== 'projectOpen';
-  return !context.needsContent(description.header);
+  // A skipped file is read again: a drive can finish a download without changing its listing.
+  return description.kind === 'project' && !context.needsContent(description.header);
 }
 
 function mayBeOwnUpload({ lastUploads }: InspectionContext, file: SyncFile): boolean {

@@ -29,6 +29,11 @@ export function mergeVersions(
   };
 }
 
+/** Returns the project id that `version` of project `projectId` gets if it loses a conflict. */
+export function getConflictCopyId(projectId: string, version: ProjectVersion): string {
+  return createCopyIdMapper(version)(projectId);
+}
+
 function isWinner(version: ProjectVersion, other: ProjectVersion): boolean {
   if (includesVersion(version, other)) return true;
   if (includesVersion(other, version)) return false;
@@ -43,11 +48,15 @@ function includesContent(version: ProjectVersion, other: ProjectVersion): boolea
 }
 
 function createConflictCopy({ content, version }: VersionedContent): VersionedContent {
-  const vectorDigest = deriveUuid(serializeVector(version.contentVector));
-  const copy = copyProjectContent(content, (oldId) => deriveUuid(vectorDigest + oldId));
+  const copy = copyProjectContent(content, createCopyIdMapper(version));
   const name = appendNameSuffix(content.project.name, CONFLICT_NAME_SUFFIX);
   return {
     content: { ...copy, project: { ...copy.project, name } },
     version: { ...version, versionVector: version.contentVector },
   };
+}
+
+function createCopyIdMapper({ contentVector }: ProjectVersion): (oldId: string) => string {
+  const vectorDigest = deriveUuid(serializeVector(contentVector));
+  return (oldId) => deriveUuid(vectorDigest + oldId);
 }

@@ -1,13 +1,14 @@
-import type { Services } from '@/src/services/Services';
+import type { KeyValueStorage } from '@/src/services/Services';
 import { getErrorMessage } from '@/src/utils/errors';
 
 import { loadFileIndex } from './fileIndex';
 import { inspectFile, type InspectionContext } from './inspectFile';
 import type { VersionedContent } from './projectVersion';
 import type { FileHeader, RemoteListing, RemoteProject, SkippedFile } from './remoteListing';
-import { serializeSyncFile } from './syncFile';
+import { canReplaceSyncFile, serializeSyncFile } from './syncFile';
 import { createSyncFileName, isSyncFileName } from './syncFileName';
-import type { SyncFile } from './SyncFolder';
+import type { SyncFile, SyncFolder } from './SyncFolder';
+import { createUnlistedFiles } from './unlistedFiles';
 
 export class DriveUnavailableError extends Error {
   override readonly name = 'DriveUnavailableError';
@@ -18,16 +19,19 @@ export interface RemoteDirectory {
   /** Unless a project is open, each file for which `needsContent` is true comes with its content. */
   scanFiles: (needsContent: (header: FileHeader) => boolean) => Promise<RemoteListing>;
   createProjectFile: (local: VersionedContent, takenNames: readonly string[]) => Promise<void>;
+  /** Writes nothing if the file turns out to hold something that `local` does not include. */
   replaceProjectFile: (local: VersionedContent, fileId: string) => Promise<void>;
   removeConflictVersion: (fileId: string) => Promise<void>;
 }
 
 export function createRemoteDirectory(
-  { syncDirectory, keyValueStorage }: Pick<Services, 'syncDirectory' | 'keyValueStorage'>,
+  syncDirectory: SyncFolder,
+  keyValueStorage: KeyValueStorage,
   isProjectOpen: () => boolean,
 ): RemoteDirectory {
   const loadingIndex = loadFileIndex(keyValueStorage);
   const lastUploads = new Map<string, { header: FileHeader; text: string }>();
+  const unlistedFiles = createUnlistedFiles();
 
   async function uploadProject(
     local: VersionedContent,
@@ -47,16 +51,21 @@ export function createRemoteDirectory(
       const files = allFiles.filter(({ name }) => isSyncFileName(name));
       const listing = await inspectFiles(context, files);
       await fileIndex.saveIndex(files);
-      return listing;
+      return unlistedFiles.completeListing(listing);
     },
 
-    createProjectFile(local, takenNames) {
+    async createProjectFile(local, takenNames) {
       const fileName = createSyncFileName(local.content.project, takenNames);
-      return uploadProject(local, (text) => syncDirectory.createFile(fileName, text));
+      await uploadProject(local, (text) => syncDirectory.createFile(fileName, text));
+      unlistedFiles.recordCreation(local.content.project.id, fileName);
     },
 
     async replaceProjectFile(local, fileId) {
-      await uploadProject(local, (text) => syncDirectory.replaceFile(fileId, text));
+      // The listing may be outdated: the drive can lag, and the app can be suspended during a pass.
+      const currentText = await syncDirectory.readFile(fileId).catch(throwDriveError);
+      if (currentText !== null && canReplaceSyncFile(local, currentText)) {
+        await uploadProject(local, (text) => syncDirectory.replaceFile(fileId, text));
+      }
       // Some drives go on reporting the old modification time for a while.
       (await loadingIndex).deleteDescription(fileId);
     },

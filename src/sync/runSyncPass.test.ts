@@ -1,9 +1,13 @@
-import { parseProjectFile, serializeProjectFile } from '@/src/import-export/projectFile';
+import { serializeProjectFile } from '@/src/import-export/projectFile';
 import { createTestControl, createTestCue, createTestProject } from '@/test/factories';
-import type { FakeSyncFolder } from '@/test/fakeSyncFolder';
 import { generateProject } from '@/test/generateProject';
 import { createRenameEdit, createStorageServices } from '@/test/storageFixture';
-import { launchSyncDevice, launchSyncedPair, type SyncDevice } from '@/test/syncFixture';
+import {
+  launchSyncDevice,
+  launchSyncedPair,
+  listRemoteNames,
+  type SyncDevice,
+} from '@/test/syncFixture';
 
 const CONTENT = createTestProject({
   cues: [createTestCue({ id: 'opener' })],
@@ -20,10 +24,6 @@ async function renameProject(device: SyncDevice, name: string): Promise<void> {
 async function uploadRename(device: SyncDevice, name: string): Promise<void> {
   await renameProject(device, name);
   await device.syncNow();
-}
-
-function listRemoteNames(syncDirectory: FakeSyncFolder): string[] {
-  return syncDirectory.getFiles().map(({ text }) => parseProjectFile(text).project.name);
 }
 
 async function listSortedNames(device: SyncDevice): Promise<string[]> {
@@ -284,7 +284,7 @@ describe('an iCloud conflict version', () => {
     const pair = await launchSyncedPair(CONTENT);
     const { syncDirectory, initialFile } = pair;
     await uploadRename(pair.tablet, 'Older');
-    const olderText = await syncDirectory.readFile(initialFile.id);
+    const olderText = syncDirectory.getFiles()[0]?.text ?? '';
     syncDirectory.updateFile(initialFile.id, initialFile);
     await uploadRename(pair.phone, 'Newer');
     syncDirectory.addFile(initialFile.name, olderText, { isConflictVersion: true });
@@ -389,7 +389,8 @@ test('opening a project stops a validation that is under way', async () => {
   await tablet.syncNow();
   await tablet.quitApp();
   void phone.syncNow();
-  while (jest.getTimerCount() === 0) await Promise.resolve();
+  // Each timer ends the pause after one batch of rows.
+  await jest.advanceTimersToNextTimerAsync();
 
   await phone.openProject(PROJECT_ID);
   await jest.advanceTimersToNextTimerAsync();

@@ -2,15 +2,16 @@ import type { SyncRepository } from '@/src/storage/types';
 
 import { mergeVersions } from './mergeVersions';
 import type { RemoteDirectory } from './remoteDirectory';
-import type { RemoteListing } from './remoteListing';
+import type { RemoteListing, RemoteProject } from './remoteListing';
 import {
   listLatestFiles,
   listResolvedConflictVersions,
   type LocalState,
   needsDownload,
   planUploads,
+  type Upload,
 } from './syncDecisions';
-import type { SyncWaitReason } from './types';
+import { findSyncWait, type SyncWait } from './syncWait';
 
 export interface SyncPassContext {
   readonly syncRepository: SyncRepository;
@@ -19,33 +20,31 @@ export interface SyncPassContext {
   isEnabled: () => boolean;
 }
 
-export interface SyncWait {
-  readonly reason: SyncWaitReason;
-  readonly fileName: string | null;
-}
-
-/** Downloads, then uploads. Returns what sync still waits for, or null if it is up to date. */
+/**
+ * Downloads, then uploads. Returns what sync still waits for, or null if it is up to date.
+ * If a project fails, the others still sync, and the pass then rejects with the first error.
+ */
 export async function runSyncPass(context: SyncPassContext): Promise<SyncWait | null> {
   const { syncRepository, remoteDirectory } = context;
   const areEditsSaved = await syncRepository.flushEdits();
   const initialState = await readLocalState(syncRepository);
   let listing = await remoteDirectory.scanFiles((header) => needsDownload(initialState, header));
 
-  await downloadProjects(context, listing);
-  const localState = await readLocalState(syncRepository);
-  const uploadCount = await uploadProjects(context, localState, listing);
+  const downloadErrors = await downloadProjects(context, listing);
+  const uploads = planUploads(await syncRepository.listLocalProjects(), listing);
+  const errors = [...downloadErrors, ...(await uploadProjects(context, uploads, listing))];
+  if (errors.length > 0) throw errors[0];
+
   // Scanning again indexes the uploaded files, which spares the next launch from parsing them.
-  if (uploadCount > 0) listing = await remoteDirectory.scanFiles(() => false);
+  if (uploads.length > 0 && context.isEnabled())
+    listing = await remoteDirectory.scanFiles(() => false);
   for (const { file } of listResolvedConflictVersions(listing)) {
     if (canSyncAllProjects(context)) await remoteDirectory.removeConflictVersion(file.id);
   }
 
   if (!areEditsSaved) return { reason: 'storageFailed', fileName: null };
-  // A wait that ends by itself comes first, because it is the one that schedules a retry.
-  const { skippedFiles } = listing;
-  const skippedFile =
-    skippedFiles.find(({ reason }) => reason === 'downloading') ?? skippedFiles[0];
-  return findRemainingWork(context, localState, listing) ?? skippedFile ?? null;
+  const finalState = await readLocalState(syncRepository);
+  return findSyncWait(finalState, listing, syncRepository.listOpenProjectIds().length > 0);
 }
 
 async function readLocalState(syncRepository: SyncRepository): Promise<LocalState> {
@@ -53,50 +52,59 @@ async function readLocalState(syncRepository: SyncRepository): Promise<LocalStat
   return { projects, tombstones: await syncRepository.listTombstones() };
 }
 
-async function downloadProjects(context: SyncPassContext, listing: RemoteListing): Promise<void> {
-  const { syncRepository } = context;
+/** Returns the errors of the downloads that failed. */
+async function downloadProjects(
+  context: SyncPassContext,
+  listing: RemoteListing,
+): Promise<unknown[]> {
+  const errors: unknown[] = [];
   for (const remote of listLatestFiles(listing.projects)) {
-    const { projectId, version, content } = remote;
-    if (!content) continue;
-    // The state is read for each file, because the user and earlier merges both change it.
-    const isNeeded = needsDownload(await readLocalState(syncRepository), remote);
-    if (!isNeeded || !canSyncAllProjects(context)) continue;
-    await syncRepository.mergeProject(projectId, (local) =>
-      mergeVersions(local, { content, version }),
-    );
+    await downloadProject(context, remote).catch((error: unknown) => errors.push(error));
   }
+  return errors;
 }
 
-/** Returns the number of files written. */
+async function downloadProject(context: SyncPassContext, remote: RemoteProject): Promise<void> {
+  const { syncRepository, isEnabled } = context;
+  const { projectId, version, content } = remote;
+  if (!content) return;
+  // The state is read for each file, because the user and earlier merges both change it.
+  if (!needsDownload(await readLocalState(syncRepository), remote) || !isEnabled()) return;
+  await syncRepository.mergeProject(projectId, (local) =>
+    mergeVersions(local, { content, version }),
+  );
+}
+
+/** Returns the errors of the uploads that failed. */
 async function uploadProjects(
   context: SyncPassContext,
-  localState: LocalState,
+  uploads: readonly Upload[],
   listing: RemoteListing,
-): Promise<number> {
-  const { syncRepository, remoteDirectory } = context;
-  let uploadCount = 0;
-  for (const { projectId, replacedFileId } of planUploads(localState.projects, listing)) {
-    if (!canUploadProject(context, projectId)) continue;
-    const local = await syncRepository.readVersionedContent(projectId);
-    if (!local) continue;
-    if (replacedFileId === null) await remoteDirectory.createProjectFile(local, listing.fileNames);
-    else await remoteDirectory.replaceProjectFile(local, replacedFileId);
-    uploadCount += 1;
+): Promise<unknown[]> {
+  const errors: unknown[] = [];
+  const pendingIds = new Set(uploads.map(({ projectId }) => projectId));
+  for (const upload of uploads) {
+    const isCopyPending = upload.conflictCopyIds.some((copyId) => pendingIds.has(copyId));
+    if (isCopyPending || !canUploadProject(context, upload.projectId)) continue;
+    try {
+      await uploadProject(context, upload, listing);
+      pendingIds.delete(upload.projectId);
+    } catch (error) {
+      errors.push(error);
+    }
   }
-  return uploadCount;
+  return errors;
 }
 
-function findRemainingWork(
-  context: SyncPassContext,
-  localState: LocalState,
+async function uploadProject(
+  { syncRepository, remoteDirectory }: SyncPassContext,
+  { projectId, replacedFileId }: Upload,
   listing: RemoteListing,
-): SyncWait | null {
-  const hasDownload = listLatestFiles(listing.projects).some((remote) =>
-    needsDownload(localState, remote),
-  );
-  if (!hasDownload && planUploads(localState.projects, listing).length === 0) return null;
-  // With no project open, work remains only if the drive changed during this pass.
-  return { reason: canSyncAllProjects(context) ? 'downloading' : 'projectOpen', fileName: null };
+): Promise<void> {
+  const local = await syncRepository.readProjectForUpload(projectId);
+  if (!local) return;
+  if (replacedFileId === null) await remoteDirectory.createProjectFile(local, listing.fileNames);
+  else await remoteDirectory.replaceProjectFile(local, replacedFileId);
 }
 
 function canSyncAllProjects({ syncRepository, isEnabled }: SyncPassContext): boolean {

@@ -2,9 +2,11 @@ import type { Services } from '@/src/services/Services';
 import type { SettingsStore } from '@/src/settings/settingsStore';
 import type { AppStorage } from '@/src/storage/types';
 
+import { addReadTimeouts } from './readTimeouts';
 import { createRemoteDirectory } from './remoteDirectory';
 import { createSyncStore } from './syncStore';
-import type { SyncState, SyncStore } from './types';
+import { isTransientWait } from './syncWait';
+import type { SyncStore } from './types';
 
 /** Counted from the last saved edit, so continuous editing uploads once, when it pauses. */
 const UPLOAD_DELAY_MS = 3000;
@@ -30,9 +32,13 @@ export function startSync({ services, storage, settingsStore }: SyncOptions): Sy
   const isProjectOpen = (): boolean => syncRepository.listOpenProjectIds().length > 0;
   const isEnabled = (): boolean =>
     !isDisposed && settingsStore.getState().settings.isCloudSyncEnabled;
-  const remoteDirectory = createRemoteDirectory(services, isProjectOpen);
-  const passContext = { syncRepository, remoteDirectory, isEnabled };
-  const syncStore = createSyncStore(services.syncDirectory, passContext);
+  const syncDirectory = addReadTimeouts(services.syncDirectory);
+  const remoteDirectory = createRemoteDirectory(
+    syncDirectory,
+    services.keyValueStorage,
+    isProjectOpen,
+  );
+  const syncStore = createSyncStore(syncDirectory, { syncRepository, remoteDirectory, isEnabled });
 
   function requestSync(): void {
     clearTimeout(syncTimer);
@@ -54,9 +60,9 @@ export function startSync({ services, storage, settingsStore }: SyncOptions): Sy
     settingsStore.subscribe(({ settings }, previous) => {
       if (settings.isCloudSyncEnabled !== previous.settings.isCloudSyncEnabled) requestSync();
     }),
-    syncStore.subscribe((state) => {
-      const shouldRetry = isTransientFailure(state) && !isProjectOpen();
-      if (shouldRetry && syncTimer === undefined) scheduleSync(RETRY_DELAY_MS);
+    syncStore.subscribe(({ status, waitReason }) => {
+      const isTransient = status === 'driveUnavailable' || isTransientWait(waitReason);
+      if (isTransient && !isProjectOpen() && syncTimer === undefined) scheduleSync(RETRY_DELAY_MS);
     }),
   ];
   requestSync();
@@ -69,10 +75,4 @@ export function startSync({ services, storage, settingsStore }: SyncOptions): Sy
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   };
-}
-
-function isTransientFailure({ status, waitReason }: SyncState): boolean {
-  return (
-    status === 'driveUnavailable' || waitReason === 'downloading' || waitReason === 'storageFailed'
-  );
 }

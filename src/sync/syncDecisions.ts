@@ -1,5 +1,6 @@
 import type { LocalProject } from '@/src/storage/types';
 
+import { getConflictCopyId } from './mergeVersions';
 import { includesVersion } from './projectVersion';
 import type { FileHeader, RemoteListing, RemoteProject } from './remoteListing';
 import { isNamedAfterProject } from './syncFileName';
@@ -14,6 +15,8 @@ export interface Upload {
   readonly projectId: string;
   /** Null to create a file. */
   readonly replacedFileId: string | null;
+  /** The ids that conflict copies of the project's files have. Such a copy must upload first. */
+  readonly conflictCopyIds: readonly string[];
 }
 
 /** Returns whether the file with `header` holds anything that this device should take. */
@@ -59,13 +62,24 @@ function planUpload(local: LocalProject, listing: RemoteListing): Upload | null 
   if (!local.syncEnabled || local.isDeleted) return null;
   const files = listRegularFiles(listing, local.id);
   if (files.length === 0) {
-    return hasPendingFile(listing, local.id) ? null : { projectId: local.id, replacedFileId: null };
+    return hasPendingFile(listing, local.id) ? null : createUpload(listing, local.id, null);
   }
   if (files.some(({ version }) => includesVersion(version, local.version))) return null;
   const replaced = listLatestFiles(files).find(({ version }) =>
     includesVersion(local.version, version),
   );
-  return replaced ? { projectId: local.id, replacedFileId: replaced.file.id } : null;
+  return replaced ? createUpload(listing, local.id, replaced.file.id) : null;
+}
+
+function createUpload(
+  listing: RemoteListing,
+  projectId: string,
+  replacedFileId: string | null,
+): Upload {
+  const conflictCopyIds = listing.projects
+    .filter((remote) => remote.projectId === projectId)
+    .map(({ version }) => getConflictCopyId(projectId, version));
+  return { projectId, replacedFileId, conflictCopyIds };
 }
 
 /** A damaged file is not pending: it may never be repaired, so a new file goes beside it. */

@@ -4,9 +4,11 @@ import {
   serializeProjectFile,
   validateProjectJson,
 } from '@/src/import-export/projectFile';
-import { isJsonObject } from '@/src/import-export/rowParser';
+import { parseProjectRow } from '@/src/import-export/projectRows';
+import { isJsonObject, type JsonObject } from '@/src/import-export/rowParser';
 
-import type { VersionedContent } from './projectVersion';
+import { includesVersion, type VersionedContent } from './projectVersion';
+import type { FileHeader } from './remoteListing';
 import { includesVector, type VersionVector } from './versionVector';
 
 /** Returns the export file plus `versionVector`, and `contentVector` where the two differ. */
@@ -28,8 +30,23 @@ export async function parseSyncFile(
   onBatch: () => void,
 ): Promise<VersionedContent | null> {
   const json = parseProjectJson(text);
+  if (json.versionVector === undefined) return null;
+  const { version } = parseHeader(json);
+  return { content: await validateProjectJson(json, onBatch), version };
+}
+
+/** Returns whether `text` is a version that `local` includes. It validates no cue or control. */
+export function canReplaceSyncFile(local: VersionedContent, text: string): boolean {
+  try {
+    const { projectId, version } = parseHeader(parseProjectJson(text));
+    return projectId === local.content.project.id && includesVersion(local.version, version);
+  } catch {
+    return false;
+  }
+}
+
+function parseHeader(json: JsonObject): FileHeader {
   const { versionVector, contentVector = versionVector } = json;
-  if (versionVector === undefined) return null;
   if (
     !isVersionVector(versionVector) ||
     !isVersionVector(contentVector) ||
@@ -37,9 +54,8 @@ export async function parseSyncFile(
   ) {
     throw new ImportError('The file’s versionVector is damaged.');
   }
-  const content = await validateProjectJson(json, onBatch);
-  const { updatedAt } = content.project;
-  return { content, version: { versionVector, contentVector, updatedAt } };
+  const { id, updatedAt } = parseProjectRow(json.project);
+  return { projectId: id, version: { versionVector, contentVector, updatedAt } };
 }
 
 function isVersionVector(value: unknown): value is VersionVector {

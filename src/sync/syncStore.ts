@@ -32,11 +32,11 @@ export function createSyncStore(syncDirectory: SyncFolder, context: SyncPassCont
   function syncNow(): Promise<void> {
     if (!context.isEnabled()) {
       syncStore.setState({ ...NO_WAIT, status: 'off', locationName: null });
-    } else if (!isPassQueued) {
-      isPassQueued = true;
-      lastPass = lastPass.then(runQueuedPass);
-      syncStore.setState({ ...NO_WAIT, status: 'syncing' });
+      return lastPass;
     }
+    if (!isPassQueued) lastPass = lastPass.then(runQueuedPass);
+    isPassQueued = true;
+    syncStore.setState({ ...NO_WAIT, status: 'syncing' });
     return lastPass;
   }
 

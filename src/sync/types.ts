@@ -7,6 +7,8 @@ export type SyncWaitReason =
   | 'projectOpen'
   /** A file is still only in the cloud. */
   | 'downloading'
+  /** An edit has not reached the cloud, as when the device is offline or the drive is full. */
+  | 'uploading'
   /** A file is damaged or half written. It is neither applied nor overwritten. */
   | 'unreadableFile'
   /** A file is from a later version of the app. It is neither applied nor overwritten. */
