@@ -28,3 +28,7 @@ test.each([
 ])('parseDecimal reads "%s" as %p', (text, expectedValue) => {
   expect(parseDecimal(text)).toBe(expectedValue);
 });
+
+test('parseDecimal rejects a very long run of digits that ends in a letter', () => {
+  expect(parseDecimal(`${'1'.repeat(1_000_000)}x`)).toBeNull();
+});

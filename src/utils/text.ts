@@ -14,5 +14,5 @@ export function formatCount(count: number, noun: string): string {
 /** Parses a number with a decimal point or a decimal comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
   const normalizedText = text.trim().replace(',', '.');
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
+  return /^-?(\d+(\.\d*)?|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
 }
