@@ -21,8 +21,8 @@ export async function startReleasePreview(): Promise<() => Promise<void>> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'cuelight-preview-'));
   await promisify(execFile)(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
-    { cwd: REPOSITORY_ROOT, env: OFFLINE_EXPO_ENV },
+    [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    { cwd: path.join(REPOSITORY_ROOT, 'dev'), env: OFFLINE_EXPO_ENV },
   );
   const server = createServer(sirv(outputDirectory, { single: true, dotfiles: true }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
