@@ -25,6 +25,16 @@ test('a replug reconnects without waiting for the schedule', async () => {
   expect(transport.getState().status).toBe('connected');
 });
 
+test('a replug that completes before the app reacts loses no later message', async () => {
+  const { usbMidi, transport } = await createConnectedTransport();
+
+  usbMidi.setPlugged(false);
+  usbMidi.setPlugged(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(transport.send([0xc0, 5])).toBe(true);
+});
+
 test('a failed write ends the link', async () => {
   const { usbMidi, transport } = await createConnectedTransport();
   usbMidi.closeDestination();

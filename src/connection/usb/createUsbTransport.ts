@@ -51,7 +51,7 @@ function openUsbLink(
   endpoint: EndpointInfo,
   listener: LinkListener,
 ): Link {
-  const unsubscribe = usbMidi.onDestinationsChange(() => void failIfUnplugged());
+  const unsubscribe = usbMidi.onDestinationsChange(verifyPort);
   let hasOpened = false;
   let isClosed = false;
 
@@ -68,9 +68,9 @@ function openUsbLink(
     listener.onFailure(hasOpened ? 'lost' : 'unreachable');
   }
 
-  async function failIfUnplugged(): Promise<void> {
-    const endpoints = await listUsbEndpoints(usbMidi);
-    if (!endpoints.some(({ id }) => id === endpoint.id)) failLink();
+  /** After a quick replug the destination is listed but its port is closed, so this opens it. */
+  function verifyPort(): void {
+    enqueueOperation(openDestination);
   }
 
   async function openDestination(): Promise<void> {
@@ -91,8 +91,7 @@ function openUsbLink(
         return false;
       }
     },
-    // A replug while the app is suspended leaves the destination listed but its port closed.
-    verify: () => enqueueOperation(openDestination),
+    verify: verifyPort,
     close: closeLink,
   };
 }
