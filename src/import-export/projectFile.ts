@@ -3,6 +3,7 @@ import { findLayoutConflict } from '@/src/project/layout/findLayoutConflict';
 import { MAX_CONTROL_COUNT, MAX_CUE_COUNT, MAX_PROJECT_FILE_BYTES } from '@/src/project/limits';
 import { type Control, type Cue, type ProjectContent, SCHEMA_VERSION } from '@/src/project/types';
 import { formatCount } from '@/src/utils/text';
+import { waitForTimeout } from '@/src/utils/timers';
 
 import { ImportError, NewerSchemaError } from './ImportError';
 import { checkReferences, sortCues } from './projectReferences';
@@ -66,7 +67,7 @@ export async function validateProjectJson(
   let batch = batches.next();
   while (!batch.done) {
     onProgress?.(batch.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForTimeout(0);
     batch = batches.next();
   }
   return batch.value;

@@ -45,6 +45,8 @@ function describeWaitReason(reason: SyncWaitReason, fileName: string | null): st
       return 'Another device changed the open show. It syncs when you close it.';
     case 'downloading':
       return `${file} is still downloading.`;
+    case 'uploading':
+      return `${file} hasn’t reached your drive yet. If this lasts, check your connection and the drive’s free space.`;
     case 'unreadableFile':
       return `${file} can’t be read, so it is left alone. If this lasts, move it out of the folder.`;
     case 'newerFile':
