@@ -65,6 +65,8 @@ export function startClientSession(options: ClientSessionOptions): ClientSession
   }
 
   function handleTextFrame(frame: Buffer): void {
+    // A heartbeat would count as the reply to a binary frame, but the next frame needs an ACK too.
+    socket.sendPong();
     const message = parseClientMessage(frame.toString());
     if (message?.type === 'momentaryAddresses') {
       heldButtons.setMomentaryAddresses(message.addresses);

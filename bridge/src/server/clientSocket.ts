@@ -25,6 +25,8 @@ export interface ClientSocket {
   setListener: (listener: ClientSocketListener) => void;
   sendMessage: (message: BridgeMessage) => void;
   sendHeartbeat: () => void;
+  /** Sends an unsolicited pong, which carries a TCP ACK and never reaches the app's JavaScript. */
+  sendPong: () => void;
   close: (code: number) => void;
   terminate: () => void;
 }
@@ -67,6 +69,7 @@ export function createClientSocket(webSocket: WebSocket, remoteAddress: string):
     },
     sendMessage: (message) => webSocket.send(serializeMessage(message)),
     sendHeartbeat: () => webSocket.send(HEARTBEAT_BUFFER),
+    sendPong: () => webSocket.pong(),
     close: closeSocket,
     terminate() {
       notifyClose();
