@@ -102,3 +102,14 @@ test('importing 120 songs scrolls a long setlist to the first of them', async ({
 
   await expect(getDragHandle(page, 'Import 1')).toBeInViewport();
 });
+
+test('a cue that is added during a search is scrolled into view', async ({ page }) => {
+  await openLibrary(page, generateProject({ cueCount: 100, controlCount: 0 }));
+  await page.getByLabel('Search titles and notes').fill('ballad');
+  await page.getByRole('button', { name: 'New cue' }).tap();
+  await page.getByLabel('Title', { exact: true }).fill('Bows');
+
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+
+  await expect(getDragHandle(page, 'Bows')).toBeInViewport();
+});

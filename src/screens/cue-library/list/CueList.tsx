@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
@@ -15,6 +15,7 @@ import { ShiftedRow } from './ShiftedRow';
 import { useCueDrag } from './useCueDrag';
 import { useRowActions } from './useRowActions';
 
+const OFFSCREEN_ROW_COUNT = 4;
 /** Otherwise the list follows its first visible row when that row is moved. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
@@ -44,20 +45,18 @@ export const CueList = memo(function CueList({
   const rowActions = useRowActions(listRef, isFiltered);
   const [cueToMove, setCueToMove] = useState<Cue | null>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-
-  const scrollToCue = useEffectEvent((cueId: string | null) => {
-    const index = cues.findIndex(({ id }) => id === cueId);
-    if (index >= 0 && !isFiltered)
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  });
+  const lastRevealedIdRef = useRef<string>(null);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [filter]);
 
   useEffect(() => {
-    if (isLoaded) scrollToCue(revealedCueId);
-  }, [isLoaded, revealedCueId]);
+    if (!isLoaded || isFiltered || revealedCueId === lastRevealedIdRef.current) return;
+    lastRevealedIdRef.current = revealedCueId;
+    const index = cues.findIndex(({ id }) => id === revealedCueId);
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [cues, isFiltered, isLoaded, revealedCueId]);
 
   function renderRow({ item: cue }: ListRenderItemInfo<Cue>): ReactElement {
     const shift = drag ? getRowShift(cue.position, drag.cue.position, drag.dropIndex) : 0;
@@ -89,6 +88,7 @@ export const CueList = memo(function CueList({
         ref={listRef}
         data={cues}
         keyExtractor={(cue) => cue.id}
+        drawDistance={OFFSCREEN_ROW_COUNT * rowHeight}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/Button';
@@ -56,8 +56,9 @@ function SearchableList({
 }: SearchableListProps): ReactElement {
   const cueCount = useProjectStore((state) => state.content.cues.length);
   const cues = useCueSearch(filter);
-  // The query starts after the keystroke's render, so the rows stay out of that render.
-  const listFilter = useDeferredValue(filter);
+  // The list gets a filter together with its cues, so a keystroke renders the rows only once.
+  const [result, setResult] = useState({ filter, cues });
+  if (result.cues !== cues) setResult({ filter, cues });
 
   return (
     <>
@@ -68,7 +69,7 @@ function SearchableList({
         </Text>
       )}
       {cues.length > 0 ? (
-        <CueList cues={cues} filter={listFilter} {...listProps} />
+        <CueList {...result} {...listProps} />
       ) : (
         <EmptyState
           icon="magnify"
