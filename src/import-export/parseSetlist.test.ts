@@ -48,6 +48,7 @@ describe('the sample lists', () => {
       ['below two title rows', (text) => `Winter Tour\nSaturday at the Town Hall\n\n${text}`],
       ['below a title row with commas', (text) => `Winter Tour, Leeds, second night\n\n${text}`],
       ['below a title row with a date', (text) => `Setlist - March 3, 2027\n${text}`],
+      ['inside a code fence', (text) => '```csv\n' + text + '```'],
       ['with decomposed accents', (text) => text.normalize('NFD')],
     ])('gives the expected cues %s', (_name, transformText) => {
       expectSampleResult(fileName, transformText(readFixture(fileName)));
@@ -158,6 +159,10 @@ describe('columns', () => {
       { tempo: 120 },
       { tempo: null },
     ]);
+  });
+
+  test('does not take durations with a thousands separator for tempos', () => {
+    expect(parseSetlist('Opener;197,800').cues).toMatchObject([{ tempo: null }]);
   });
 
   test('does not take a repeating first column for the titles', () => {

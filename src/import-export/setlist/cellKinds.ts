@@ -7,6 +7,8 @@ import { parseTempo } from './readCells';
 /** Narrower than the valid range, so that track and page numbers are not taken for tempos. */
 const COMMON_TEMPO_RANGE: NumberRange = { min: 50, max: 220 };
 const CUE_NUMBER = /^(?:(?:[a-z]|[ls]q|lx|s?fx|sc|cue|scene)[ .#-]?)?\d+(?:[.,]\d+)*[a-z]?$/i;
+/** "197,800" is more likely a duration in milliseconds than a tempo with three decimals. */
+const GROUPED_NUMBER = /\d[.,]\d{3}$/;
 const LETTER = /\p{L}/u;
 
 export function isKeyCell(cell: string): boolean {
@@ -15,7 +17,7 @@ export function isKeyCell(cell: string): boolean {
 
 export function isTempoCell(cell: string): boolean {
   const tempo = parseTempo(cell);
-  return tempo !== null && isInRange(tempo, COMMON_TEMPO_RANGE);
+  return tempo !== null && isInRange(tempo, COMMON_TEMPO_RANGE) && !GROUPED_NUMBER.test(cell);
 }
 
 /** True for "12", "12.5", "1a" and "LX 4". */

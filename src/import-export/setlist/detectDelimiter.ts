@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { isTextCell } from './cellKinds';
 import { findNamedHeader } from './findHeader';
 import { isTrueForMost, MAX_PREAMBLE_ROW_COUNT, SAMPLE_ROW_COUNT } from './rows';
-import { createRows, splitRecords } from './splitRows';
+import { cleanCell, createRows, splitRecords } from './splitRows';
 
 const SAMPLE_TEXT_LENGTH = 64 * 1024;
 const DASH_DELIMITERS = [' - ', ' – ', ' — '];
@@ -27,7 +27,7 @@ function isTableRecord(record: readonly string[], delimiter: string): boolean {
 
 function isTable(records: readonly string[][], delimiter: string): boolean {
   const tableFlags = records
-    .filter((record) => record.join('').trim() !== '')
+    .filter((record) => record.some((rawCell) => cleanCell(rawCell) !== ''))
     .slice(0, SAMPLE_ROW_COUNT)
     .map((record) => isTableRecord(record, delimiter));
   if (tableFlags.length === 0 || isTrueForMost(tableFlags, Boolean)) return true;

@@ -29,7 +29,7 @@ export function splitRecords(text: string, delimiter: string): string[][] {
   return Papa.parse<string[]>(normalizeQuotes(text, delimiter), { delimiter, newline: '\n' }).data;
 }
 
-function cleanCell(rawCell: string): string {
+export function cleanCell(rawCell: string): string {
   const cell = rawCell.trim();
   return PLACEHOLDER_CELL.test(cell) ? '' : cell;
 }
