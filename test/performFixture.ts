@@ -1,7 +1,6 @@
 import { createFakeTransport, FAKE_ENDPOINTS, type FakeTransport } from '@/dev/fakeTransport';
 import type { Connection } from '@/src/connection/startConnection';
 import { formatHexBytes } from '@/src/midi/descriptions';
-import { selectControlState } from '@/src/perform/controlState';
 import { type PerformSession, startPerformSession } from '@/src/perform/startPerformSession';
 import type { LiveControlState, PerformState } from '@/src/perform/types';
 import { createProjectStore, type ProjectStore } from '@/src/project/projectStore';
@@ -71,20 +70,18 @@ export async function createPerformFixture({
     transport,
     savedDeviceState,
     getState,
-    getControlState: (controlId) => selectControlState(getState(), controlId),
+    getControlState: (controlId) => getState().getControlState(controlId),
     takeMessages: () => transport.sentMessages.splice(0).map(formatHexBytes),
     setAppActive: appLifecycle.setActive,
     restoreLink: async () => transport.retryNow(),
     editContent(changes) {
-      projectStore
-        .getState()
-        .applyEdit((content) =>
-          createTestProject({
-            ...content,
-            ...changes,
-            project: { ...content.project, ...changes.project },
-          }),
-        );
+      projectStore.getState().applyEdit((content) =>
+        createTestProject({
+          ...content,
+          ...changes,
+          project: { ...content.project, ...changes.project },
+        }),
+      );
     },
   };
 }

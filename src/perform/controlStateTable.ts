@@ -2,12 +2,18 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DeviceState, DeviceStateWriter } from '@/src/project/types';
 
-import { DEFAULT_CONTROL_STATE } from './controlState';
 import type { LiveControlState } from './types';
+
+const DEFAULT_CONTROL_STATE: LiveControlState = {
+  value: 0,
+  latched: false,
+  isPressed: false,
+  isUndelivered: false,
+};
 
 /**
  * The state of every control of the project. It is mutable and notifies nobody, so an update takes
- * constant time and cannot delay the next send. The store holds a copy of the visible entries.
+ * constant time and cannot delay the next send. `publishStatus` notifies the screen afterwards.
  */
 export interface ControlStateTable {
   getState: (controlId: string) => LiveControlState;

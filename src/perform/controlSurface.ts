@@ -5,7 +5,7 @@ import { isMomentaryButton } from './controlMessages';
 import type { ControlOutput } from './controlOutput';
 import { createHeldControls, type HeldControls } from './heldControls';
 import { releaseNoteToggles } from './sustainedNotes';
-import type { ControlPredicate, LiveControlState } from './types';
+import type { ControlPredicate } from './types';
 
 /** The controls on the screen. Only these can be pressed. */
 export interface ControlSurface extends Pick<HeldControls, 'moveFader' | 'releaseControl'> {
@@ -15,7 +15,6 @@ export interface ControlSurface extends Pick<HeldControls, 'moveFader' | 'releas
   releaseLeavingControls: (isLeaving: ControlPredicate) => void;
   /** Replaces the visible controls, after releasing those that are not in `controls`. */
   showControls: (controls: readonly Control[]) => void;
-  getVisibleStates: () => ReadonlyMap<string, LiveControlState>;
 }
 
 export function createControlSurface(output: ControlOutput): ControlSurface {
@@ -54,14 +53,6 @@ export function createControlSurface(output: ControlOutput): ControlSurface {
       visibleControls = controlsById;
       // The bridge releases only the listed addresses, so the list changes after the releases.
       announceMomentaryAddresses(controls);
-    },
-
-    getVisibleStates() {
-      const states = new Map<string, LiveControlState>();
-      for (const controlId of visibleControls.keys()) {
-        states.set(controlId, output.stateTable.getState(controlId));
-      }
-      return states;
     },
   };
 }

@@ -19,7 +19,7 @@ export interface PerformContext {
   getStatus: () => PerformStatus;
   /** Returns true once the project is closed. A queued gesture or key event can still arrive. */
   isDisposed: () => boolean;
-  /** Writes `changes`, the visible control states and the cue's delivery state to the store. */
+  /** Writes `changes` and the cue's delivery state to the store, which notifies its subscribers. */
   publishStatus: (changes?: Partial<PerformStatus>) => void;
   /** Shows the controls of the current cue of `selection`, then saves and publishes it. */
   applySelection: (selection: CueSelection) => void;
@@ -56,7 +56,6 @@ export function createPerformContext({
     const currentCue = findCue(getContent().cues, currentCueId);
     setStatus({
       ...changes,
-      controlStates: surface.getVisibleStates(),
       hasUndeliveredCueSends: currentCue !== null && cueSender.hasUndeliveredSends(currentCue),
     });
   }

@@ -46,7 +46,7 @@ export function startPerformSession(options: PerformSessionOptions): PerformSess
     hasUndeliveredCueSends: false,
     isEditing: false,
     isLocked: false,
-    controlStates: new Map(),
+    getControlState: context.output.stateTable.getState,
     ...createControlActions(context),
     ...createCueActions(context),
     ...createStageActions(context),

@@ -22,8 +22,8 @@ export interface PerformStatus {
   hasUndeliveredCueSends: boolean;
   isEditing: boolean;
   isLocked: boolean;
-  /** By control id, for the visible controls. Read it with `selectControlState`. */
-  controlStates: ReadonlyMap<string, LiveControlState>;
+  /** The result keeps its identity until that control's state changes, so it suits a selector. */
+  getControlState: (controlId: string) => LiveControlState;
 }
 
 export interface ControlActions {

@@ -4,7 +4,6 @@ import {
   encodeNoteOn,
   encodeProgramChange,
 } from '@/src/midi/messages';
-import { selectControlState } from '@/src/perform/controlState';
 import type { StepSource } from '@/src/perform/types';
 import type { Control, ProjectContent } from '@/src/project/types';
 import { getVisibleControls } from '@/src/project/visibleControls';
@@ -46,7 +45,7 @@ export function createPerformer(system: SoakSystem, random: SeededRandom): Perfo
     const visibleControls = getVisibleControls(getContent(), state.currentCueId);
     const control = random.pickItem(visibleControls.filter(({ id }) => !touchedControls.has(id)));
     if (!control) return;
-    const turnsOn = control.kind !== 'fader' && !selectControlState(state, control.id).latched;
+    const turnsOn = control.kind !== 'fader' && !state.getControlState(control.id).latched;
     if (turnsOn && !state.isEditing)
       checker.expectMessage(encodeAddressValue(control, control.velocity));
     touchedControls.set(control.id, control);

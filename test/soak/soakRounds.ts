@@ -2,7 +2,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { MidiTransport } from '@/src/connection/MidiTransport';
 import { getAddressKey } from '@/src/midi/messages';
-import { selectControlState } from '@/src/perform/controlState';
 
 import type { Fault, FaultContext } from './faults';
 import type { Violation } from './outputChecker';
@@ -107,7 +106,7 @@ async function checkIdleSystem(system: FaultContext): Promise<void> {
   const state = system.getPerformState();
   const sustainingControls = system.projectStore.getState().content.controls.filter(({ id }) => {
     const value = system.savedDeviceState.controlStates.get(id)?.value ?? 0;
-    return value > 0 || selectControlState(state, id).latched;
+    return value > 0 || state.getControlState(id).latched;
   });
   const sustainedKeys = new Set(sustainingControls.map(getAddressKey));
   system.checker.checkReleased((address) => sustainedKeys.has(getAddressKey(address)));

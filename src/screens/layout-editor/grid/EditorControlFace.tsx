@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 
-import { selectControlState } from '@/src/perform/controlState';
 import { getFaderFraction } from '@/src/perform/faderValue';
 import type { Control } from '@/src/project/types';
 import { usePerformStore, useProjectStore } from '@/src/runtime/projectContext';
@@ -22,7 +21,7 @@ export const EditorControlFace = memo(function EditorControlFace({
   ...frame
 }: EditorControlFaceProps): ReactElement {
   const defaultChannel = useProjectStore(({ content }) => content.project.defaultChannel);
-  const value = usePerformStore((state) => selectControlState(state, control.id).value);
+  const value = usePerformStore((state) => state.getControlState(control.id).value);
   const isShared = control.cueId === null;
   const markCount = Number(isShared) + Number(isDuplicate);
   const captionLayout = getCaptionLayout({ address: control, defaultChannel, markCount }, frame);

@@ -3,7 +3,6 @@ import { type AccessibilityActionEvent, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { selectControlState } from '@/src/perform/controlState';
 import { getFaderFraction, getFaderValue } from '@/src/perform/faderValue';
 import { usePerformStore, useProjectSession } from '@/src/runtime/projectContext';
 import { FaderFace } from '@/src/screens/shared/controls/FaderFace';
@@ -20,7 +19,7 @@ const ACCESSIBILITY_STEP_COUNT = 16;
 export const Fader = memo(function Fader({ control, metrics }: LiveControlProps): ReactElement {
   const { performStore } = useProjectSession();
   const { value, isPressed, isUndelivered } = usePerformStore((state) =>
-    selectControlState(state, control.id),
+    state.getControlState(control.id),
   );
   const storedFraction = getFaderFraction(control, value);
   const shownValue = getFaderValue(control, storedFraction);

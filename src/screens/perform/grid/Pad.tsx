@@ -2,7 +2,6 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { selectControlState } from '@/src/perform/controlState';
 import { usePerformStore, useProjectSession } from '@/src/runtime/projectContext';
 import { getControlFrame } from '@/src/screens/shared/controls/gridMetrics';
 import { PadFace } from '@/src/screens/shared/controls/PadFace';
@@ -16,7 +15,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 export const Pad = memo(function Pad({ control, metrics }: LiveControlProps): ReactElement {
   const { performStore } = useProjectSession();
   const { latched, isPressed, isUndelivered } = usePerformStore((state) =>
-    selectControlState(state, control.id),
+    state.getControlState(control.id),
   );
   const gesture = useMemo(
     () => createPadGesture(performStore, control.id),

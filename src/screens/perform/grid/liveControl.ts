@@ -27,8 +27,8 @@ export function getTouchTargetStyle(
 ): ViewStyle {
   return {
     position: 'absolute',
-    left: control.col * columnPitch - gap / 2,
-    top: control.row * rowPitch - gap / 2,
+    left: control.col * columnPitch,
+    top: control.row * rowPitch,
     padding: gap / 2,
   };
 }

@@ -1,13 +1,14 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { findCue } from '@/src/perform/cueNavigation';
+import type { PerformState } from '@/src/perform/types';
 import type { Cue } from '@/src/project/types';
-import { usePerformStore } from '@/src/runtime/projectContext';
+import { useProjectSession } from '@/src/runtime/projectContext';
 import { playSelectionHaptic } from '@/src/services/haptics';
 
-import { useAdjacentCues } from '../useAdjacentCues';
 import { createScrollTracker } from './scrollTracker';
 import { SetlistRow } from './SetlistRow';
 
@@ -16,60 +17,58 @@ const CURRENT_CUE_VIEW_POSITION = 0.3;
 
 interface SetlistProps {
   cues: readonly Cue[];
-  /** Scrolls to the current cue, or in GO mode the standby cue, when it nears an edge. */
+  /** For the whole setlist: scrolls when the current or standby cue nears an edge. */
   followsCurrentCue: boolean;
   onCueSelected?: () => void;
 }
 
-/** A virtualised list of cues. Tapping a cue selects it. */
+function getFollowedCueId({ standbyCueId, currentCueId }: PerformState): string | null {
+  return standbyCueId ?? currentCueId;
+}
+
+/** A virtualised list of cues. A cue change renders only the rows that it affects. */
 export function Setlist({ cues, followsCurrentCue, onCueSelected }: SetlistProps): ReactElement {
-  const currentCueId = usePerformStore((state) => state.currentCueId);
-  const standbyCueId = usePerformStore((state) => state.standbyCueId);
-  const selectCue = usePerformStore((state) => state.selectCue);
-  const { nextCue, isGoMode } = useAdjacentCues();
+  const { performStore } = useProjectSession();
   const listRef = useRef<FlashListRef<Cue>>(null);
-  const tappedCueIdRef = useRef<string>(null);
+  const isHandlingTapRef = useRef(false);
   const [scrollTracker] = useState(createScrollTracker);
   const [isLoaded, setIsLoaded] = useState(false);
   const isMotionReduced = useReducedMotion();
-  const followedCueId = followsCurrentCue ? (standbyCueId ?? currentCueId) : null;
-  const followedIndex = cues.findIndex(({ id }) => id === followedCueId);
 
   useEffect(() => {
-    // A tapped row stays where it is, so that a second tap cannot land on another cue.
-    if (tappedCueIdRef.current === followedCueId) return;
-    tappedCueIdRef.current = null;
-    if (!isLoaded || !listRef.current || followedIndex === -1) return;
-    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-    if (followedIndex > startIndex && followedIndex + 1 < endIndex) return;
-    scrollTracker.recordAutomaticScroll();
-    void listRef.current.scrollToIndex({
-      index: followedIndex,
-      viewPosition: CURRENT_CUE_VIEW_POSITION,
-      animated: !isMotionReduced,
+    if (!followsCurrentCue || !isLoaded) return;
+
+    function revealFollowedCue(animated: boolean): void {
+      const index = findCue(cues, getFollowedCueId(performStore.getState()))?.position;
+      if (!listRef.current || index === undefined) return;
+      const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+      if (index > startIndex && index + 1 < endIndex) return;
+      scrollTracker.recordAutomaticScroll();
+      void listRef.current.scrollToIndex({
+        index,
+        viewPosition: CURRENT_CUE_VIEW_POSITION,
+        animated,
+      });
+    }
+
+    revealFollowedCue(false);
+    return performStore.subscribe((state, previousState) => {
+      if (getFollowedCueId(state) === getFollowedCueId(previousState)) return;
+      // A tapped row stays where it is, so that a second tap cannot land on another cue.
+      if (!isHandlingTapRef.current) revealFollowedCue(!isMotionReduced);
     });
-  }, [followedCueId, followedIndex, isLoaded, isMotionReduced, scrollTracker]);
+  }, [cues, followsCurrentCue, isLoaded, isMotionReduced, performStore, scrollTracker]);
 
   const handleSelect = useCallback(
     (cueId: string) => {
       if (scrollTracker.isStoppingTap()) return;
-      tappedCueIdRef.current = cueId;
-      selectCue(cueId);
+      isHandlingTapRef.current = true;
+      performStore.getState().selectCue(cueId);
+      isHandlingTapRef.current = false;
       playSelectionHaptic();
       onCueSelected?.();
     },
-    [scrollTracker, selectCue, onCueSelected],
-  );
-
-  const nextTag = isGoMode ? 'Standby' : 'Next';
-  const renderRow: ListRenderItem<Cue> = ({ item, index }) => (
-    <SetlistRow
-      cue={item}
-      isCurrent={item.id === currentCueId}
-      tag={item.id === nextCue?.id ? nextTag : null}
-      hasSeparator={item.id !== currentCueId && cues[index + 1]?.id !== currentCueId}
-      onSelect={handleSelect}
-    />
+    [scrollTracker, performStore, onCueSelected],
   );
 
   return (
@@ -77,7 +76,9 @@ export function Setlist({ cues, followsCurrentCue, onCueSelected }: SetlistProps
       ref={listRef}
       data={cues}
       keyExtractor={(cue) => cue.id}
-      renderItem={renderRow}
+      renderItem={({ item, index }) => (
+        <SetlistRow cue={item} cueIdBelow={cues[index + 1]?.id} onSelect={handleSelect} />
+      )}
       // On Android, React Native's own scroll view cancels the gestures of held controls.
       renderScrollComponent={ScrollView}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,30 +3,38 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
+import { getNextCue, isGoActive } from '@/src/perform/cueNavigation';
 import type { Cue } from '@/src/project/types';
+import { usePerformStore, useProjectStore } from '@/src/runtime/projectContext';
 import { CueRowLabel } from '@/src/screens/shared/CueRowLabel';
 import { formatCueSummary } from '@/src/screens/shared/cueText';
 import { MAX_BAR_FONT_SCALE } from '@/src/theme/typography';
 import { useTheme } from '@/src/theme/useTheme';
 
-export type RowTag = 'Next' | 'Standby';
-
 interface SetlistRowProps {
   cue: Cue;
-  isCurrent: boolean;
-  tag: RowTag | null;
-  hasSeparator: boolean;
+  cueIdBelow: string | undefined;
   onSelect: (cueId: string) => void;
+}
+
+function useRowTag(cueId: string): 'Next' | 'Standby' | null {
+  const cues = useProjectStore((state) => state.content.cues);
+  const triggerMode = useProjectStore((state) => state.content.project.cueTriggerMode);
+  return usePerformStore((state) => {
+    if (getNextCue(cues, state, triggerMode)?.id !== cueId) return null;
+    return isGoActive(state, triggerMode) ? 'Standby' : 'Next';
+  });
 }
 
 export const SetlistRow = memo(function SetlistRow({
   cue,
-  isCurrent,
-  tag,
-  hasSeparator,
+  cueIdBelow,
   onSelect,
 }: SetlistRowProps): ReactElement {
   const { colors } = useTheme();
+  const isCurrent = usePerformStore((state) => state.currentCueId === cue.id);
+  const isAboveCurrent = usePerformStore((state) => state.currentCueId === cueIdBelow);
+  const tag = useRowTag(cue.id);
   const isStandby = tag === 'Standby';
   const labelParts = [
     `Cue ${cue.position + 1}: ${cue.title}`,
@@ -72,7 +80,7 @@ export const SetlistRow = memo(function SetlistRow({
           </View>
         )}
       </View>
-      {hasSeparator && !isStandby && (
+      {!isCurrent && !isAboveCurrent && !isStandby && (
         <View style={[styles.separator, { backgroundColor: colors.border }]} />
       )}
     </Touchable>
