@@ -108,14 +108,41 @@ test.each([0.11, NaN])('a move to %d, which changes no value, sends nothing', as
   const { getState, takeMessages } = await startDrag();
 
   getState().moveFader('fader', fraction);
-  getState().releaseControl('fader');
   jest.advanceTimersByTime(10);
 
   expect(takeMessages()).toEqual(['B0 07 01']);
 });
 
-test('a release sends the final value that the link had dropped', async () => {
-  const { getState, transport, restoreLink, takeMessages } = await startDrag();
+test('a CC fader repeats its final value on release', async () => {
+  const { getState, takeMessages } = await startDrag();
+  jest.advanceTimersByTime(10);
+
+  getState().releaseControl('fader');
+
+  expect(takeMessages()).toEqual(['B0 07 01', 'B0 07 01']);
+});
+
+test('a touch that changes no value sends nothing on release', async () => {
+  const { getState, takeMessages } = await createPerformFixture({ controls: [fader] });
+  getState().pressControl('fader');
+  getState().moveFader('fader', 0.01);
+
+  getState().releaseControl('fader');
+
+  expect(takeMessages()).toEqual([]);
+});
+
+test('a Note fader does not retrigger its note on release', async () => {
+  const { getState, takeMessages } = await startDrag({ msgType: 'note' });
+  jest.advanceTimersByTime(10);
+
+  getState().releaseControl('fader');
+
+  expect(takeMessages()).toEqual(['90 07 01']);
+});
+
+test('a Note fader sends on release the final value that the link had dropped', async () => {
+  const { getState, transport, restoreLink, takeMessages } = await startDrag({ msgType: 'note' });
   transport.dropConnection();
   getState().moveFader('fader', 0.5);
   jest.advanceTimersByTime(20);
@@ -123,7 +150,7 @@ test('a release sends the final value that the link had dropped', async () => {
 
   getState().releaseControl('fader');
 
-  expect(takeMessages()).toEqual(['B0 07 01', 'B0 07 05']);
+  expect(takeMessages()).toEqual(['90 07 01', '90 07 05']);
 });
 
 test('each fader has its own throttle', async () => {
@@ -194,9 +221,10 @@ test('leaving the foreground sends the trailing value without a timer', async ()
 test('a fader that the app has released ignores the finger that is still on it', async () => {
   const { getState, takeMessages } = await startDrag();
   getState().releaseHeldControls();
+  takeMessages();
 
   getState().moveFader('fader', 0.8);
   jest.advanceTimersByTime(10);
 
-  expect(takeMessages()).toEqual(['B0 07 01']);
+  expect(takeMessages()).toEqual([]);
 });

@@ -24,6 +24,8 @@ interface Press {
   control: Control;
   releaseMessage: MidiMessage | null;
   hasMoved: boolean;
+  /** A resting finger also produces moves, which leave the value as it was. */
+  hasChangedValue: boolean;
 }
 
 export function createHeldControls(output: ControlOutput): HeldControls {
@@ -49,7 +51,7 @@ export function createHeldControls(output: ControlOutput): HeldControls {
       sendControlMessage(output, control, getPressMessage(control));
     }
     const releaseMessage = isMomentaryButton(control) ? getReleaseMessage(control) : null;
-    presses.set(control.id, { control, releaseMessage, hasMoved: false });
+    presses.set(control.id, { control, releaseMessage, hasMoved: false, hasChangedValue: false });
     stateTable.updateState(control.id, { isPressed: true });
   }
 
@@ -60,8 +62,16 @@ export function createHeldControls(output: ControlOutput): HeldControls {
     press.hasMoved = true;
     const value = getFaderValue(press.control, fraction);
     if (value === stateTable.getState(controlId).value) return;
+    press.hasChangedValue = true;
     faderThrottle.submitValue(press.control, value);
     stateTable.updateState(controlId, { value });
+  }
+
+  function sendFinalValue({ control, hasChangedValue }: Press): void {
+    const { value, isUndelivered } = stateTable.getState(control.id);
+    // Repeating a delivered Note On would play the note again.
+    const isCcDrag = hasChangedValue && control.msgType === 'cc';
+    if (isCcDrag || isUndelivered) faderThrottle.submitValue(control, value);
   }
 
   function releaseControl(controlId: string): void {
@@ -69,10 +79,7 @@ export function createHeldControls(output: ControlOutput): HeldControls {
     if (!press) return;
     presses.delete(controlId);
     if (press.releaseMessage) sendControlMessage(output, press.control, press.releaseMessage);
-
-    // A fader's final value is already sent or pending, unless the link dropped it.
-    const { value, isUndelivered } = stateTable.getState(controlId);
-    if (press.hasMoved && isUndelivered) faderThrottle.submitValue(press.control, value);
+    if (press.hasMoved) sendFinalValue(press);
     stateTable.updateState(controlId, { isPressed: false });
   }
 

@@ -19,6 +19,7 @@ function turnOnControl({ getState, takeMessages }: PerformFixture): void {
   getState().pressControl('drone');
   getState().moveFader('drone', 1);
   getState().releaseControl('drone');
+  jest.advanceTimersByTime(10);
   takeMessages();
 }
 
@@ -98,6 +99,15 @@ test.each<[string, Control, object]>([
     expect(getControlState('drone')).toMatchObject(expectedState);
   },
 );
+
+test('closing the project leaves a Note fader at its level', async () => {
+  const { dispose, savedDeviceState, takeMessages } = await createFixtureWithControlOn(noteFader);
+
+  dispose();
+
+  expect(takeMessages()).toEqual([]);
+  expect(savedDeviceState.controlStates.get('drone')?.value).toBe(127);
+});
 
 describe.each([
   ['latched Note toggle', noteToggle],
