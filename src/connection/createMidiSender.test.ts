@@ -7,6 +7,7 @@ import type { EndpointKind } from './Endpoint';
 const NOTE_ON = [0x90, 0x3c, 0x64] as const;
 const NOTE_OFF = [0x80, 0x3c, 0] as const;
 const TIMED_NOTE = { channel: 1, number: 0x3c, velocity: 0x64 };
+const BUTTON_ADDRESS = { msgType: 'cc', channel: 1, number: 20 } as const;
 
 let app: Awaited<ReturnType<typeof startFakeConnection>>;
 
@@ -219,6 +220,26 @@ describe('a timed note', () => {
     jest.advanceTimersByTime(99);
 
     expect(listBridgeMessages()).toEqual(['90 3C 64', '80 3C 00', '90 3C 64']);
+  });
+
+  test.each([
+    [99, [BUTTON_ADDRESS, { msgType: 'note', channel: 1, number: 0x3c }]],
+    [100, [BUTTON_ADDRESS]],
+  ])('after %d ms leaves the momentary addresses %j', (durationMs, expectedAddresses) => {
+    app.midiSender.sendTimedNote(TIMED_NOTE);
+    app.midiSender.setMomentaryAddresses([BUTTON_ADDRESS]);
+
+    jest.advanceTimersByTime(durationMs);
+
+    expect(app.wifi.getMomentaryAddresses()).toEqual(expectedAddresses);
+  });
+
+  test('that was dropped does not stay in the momentary addresses', () => {
+    app.wifi.setOutputAvailable(false);
+
+    app.midiSender.sendTimedNote(TIMED_NOTE);
+
+    expect(app.wifi.getMomentaryAddresses()).toEqual([]);
   });
 
   test('that was dropped gets no Note Off', () => {

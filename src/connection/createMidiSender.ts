@@ -1,19 +1,16 @@
 import {
   decodeAddressValue,
   encodeAddressValue,
-  encodeNoteOn,
-  getAddressKey,
   type MidiAddress,
   type MidiMessage,
 } from '@/src/midi/messages';
-import type { MidiSender, SendOptions, TimedNote } from '@/src/midi/MidiSender';
+import type { MidiSender, SendOptions } from '@/src/midi/MidiSender';
 import { createListenerSet } from '@/src/utils/listenerSet';
 
 import type { MessageLogStore } from './messageLogStore';
 import { canSendMessages, type MidiTransport } from './MidiTransport';
 import { createReleaseTracker } from './releaseTracker';
-
-const TIMED_NOTE_DURATION_MS = 100;
+import { createTimedNotes } from './timedNotes';
 
 interface MidiSenderOptions {
   transports: readonly MidiTransport[];
@@ -30,11 +27,6 @@ interface ManagedMidiSender extends MidiSender {
   prepareDisconnect: () => void;
 }
 
-interface SoundingNote {
-  address: MidiAddress;
-  timer: ReturnType<typeof setTimeout>;
-}
-
 export function createMidiSender({
   transports,
   getActiveTransport,
@@ -43,7 +35,8 @@ export function createMidiSender({
   const { addEntry, markNotConfirmed } = messageLogStore.getState();
   const releaseTracker = createReleaseTracker();
   const beforeDisconnectListeners = createListenerSet();
-  const timedNotes = new Map<string, SoundingNote>();
+  const timedNotes = createTimedNotes(sendMessage, announceMomentaryAddresses);
+  let buttonAddresses: readonly MidiAddress[] = [];
   let nextEntryId = 0;
 
   function sendMessage(message: MidiMessage, options: SendOptions = {}): boolean {
@@ -102,49 +95,32 @@ export function createMidiSender({
     releaseTracker.listMissedReleases(state.target.id).forEach(sendRelease);
   }
 
-  function sendTimedNote({ channel, number, velocity }: TimedNote, options?: SendOptions): boolean {
-    const address: MidiAddress = { msgType: 'note', channel, number };
-    const key = getAddressKey(address);
-    // Otherwise the earlier note's Note Off would cut this one short.
-    endTimedNote(key);
-    if (!sendMessage(encodeNoteOn(channel, number, velocity), options)) return false;
-    const timer = setTimeout(() => endTimedNote(key), TIMED_NOTE_DURATION_MS);
-    timedNotes.set(key, { address, timer });
-    return true;
-  }
-
-  function endTimedNote(key: string): void {
-    const note = timedNotes.get(key);
-    if (!note) return;
-    clearTimeout(note.timer);
-    timedNotes.delete(key);
-    sendRelease(note.address);
-  }
-
-  function endTimedNotes(): void {
-    [...timedNotes.keys()].forEach(endTimedNote);
+  function announceMomentaryAddresses(): void {
+    const addresses = [...buttonAddresses, ...timedNotes.listAddresses()];
+    transports.forEach((transport) => transport.setMomentaryAddresses(addresses));
   }
 
   return {
     sendMessage,
-    sendTimedNote,
+    sendTimedNote: timedNotes.sendNote,
     sendMissedReleases,
-    endTimedNotes,
+    endTimedNotes: timedNotes.endAllNotes,
     canSend: () => canSendMessages(getActiveTransport().getState()),
     onBeforeDisconnect: beforeDisconnectListeners.subscribe,
 
     releaseAllNotes() {
-      endTimedNotes();
+      timedNotes.endAllNotes();
       releaseTracker.listActiveNotes().forEach(sendRelease);
     },
 
     setMomentaryAddresses(addresses) {
-      transports.forEach((transport) => transport.setMomentaryAddresses(addresses));
+      buttonAddresses = addresses;
+      announceMomentaryAddresses();
     },
 
     prepareDisconnect() {
       beforeDisconnectListeners.emit();
-      endTimedNotes();
+      timedNotes.endAllNotes();
     },
   };
 }

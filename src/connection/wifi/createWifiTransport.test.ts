@@ -192,6 +192,16 @@ describe('a link that goes silent while a note is held', () => {
   });
 });
 
+test('the bridge ends a timed note whose link dies before its Note Off', async () => {
+  const { midiSender, transport } = await startConnectedApp();
+
+  midiSender.sendTimedNote({ channel: 1, number: 60, velocity: 100 });
+  transport.disconnect();
+
+  await waitForOutput('80 3C 00');
+  expect(bridge.outputMessages).toEqual(['90 3C 64', '80 3C 00']);
+});
+
 test('the Note Off of a latched note that was lost in transit arrives after the reconnect', async () => {
   const { midiSender } = await startConnectedApp();
   midiSender.sendMessage([0x90, 60, 100]);
