@@ -35,6 +35,49 @@ test('a replug that completes before the app reacts loses no later message', asy
   expect(transport.send([0xc0, 5])).toBe(true);
 });
 
+test.each([
+  [499, 1],
+  [500, 0],
+])(
+  'a message sent %d ms before an unplug is reported %d times as not confirmed',
+  async (durationMs, callCount) => {
+    const { usbMidi, transport } = await createConnectedTransport();
+    const onNotConfirmed = jest.fn();
+    transport.send([0x80, 60, 0], onNotConfirmed);
+    jest.advanceTimersByTime(durationMs);
+
+    usbMidi.setPlugged(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onNotConfirmed).toHaveBeenCalledTimes(callCount);
+  },
+);
+
+test('a message sent just before a quick replug can be repeated on the reopened port', async () => {
+  const { usbMidi, transport } = await createConnectedTransport();
+  transport.send([0x80, 60, 0], () => transport.send([0x80, 60, 0]));
+
+  usbMidi.setPlugged(false);
+  usbMidi.setPlugged(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(usbMidi.sentMessages).toEqual([
+    [0x80, 60, 0],
+    [0x80, 60, 0],
+  ]);
+});
+
+test('a failed write reports the message before it as not confirmed', async () => {
+  const { usbMidi, transport } = await createConnectedTransport();
+  const onNotConfirmed = jest.fn();
+  transport.send([0x80, 60, 0], onNotConfirmed);
+  usbMidi.closeDestination();
+
+  transport.send([0xc0, 5]);
+
+  expect(onNotConfirmed).toHaveBeenCalledTimes(1);
+});
+
 test('a failed write ends the link', async () => {
   const { usbMidi, transport } = await createConnectedTransport();
   usbMidi.closeDestination();

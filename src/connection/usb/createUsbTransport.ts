@@ -3,6 +3,7 @@ import type { EndpointInfo } from '../Endpoint';
 import type { MidiTransport } from '../MidiTransport';
 import type { DiscoveryListener, Link, LinkListener } from '../TransportDriver';
 import type { UsbMidi } from '../UsbMidi';
+import { createRecentSends } from './recentSends';
 
 /** Runs `operation`, which must not reject, after all earlier ones have finished. */
 type EnqueueOperation = (operation: () => Promise<void> | void) => void;
@@ -51,7 +52,8 @@ function openUsbLink(
   endpoint: EndpointInfo,
   listener: LinkListener,
 ): Link {
-  const unsubscribe = usbMidi.onDestinationsChange(verifyPort);
+  const unsubscribe = usbMidi.onDestinationsChange(handleHotPlug);
+  const recentSends = createRecentSends();
   let hasOpened = false;
   let isClosed = false;
 
@@ -66,14 +68,18 @@ function openUsbLink(
     if (isClosed) return;
     closeLink();
     listener.onFailure(hasOpened ? 'lost' : 'unreachable');
+    reportNotConfirmed(recentSends.drainCallbacks());
   }
 
-  /** After a quick replug the destination is listed but its port is closed, so this opens it. */
-  function verifyPort(): void {
+  /** After a quick replug the destination is listed, but has lost its port and the last messages. */
+  function handleHotPlug(): void {
+    const callbacks = recentSends.drainCallbacks();
     enqueueOperation(openDestination);
+    enqueueOperation(() => reportNotConfirmed(callbacks));
   }
 
   async function openDestination(): Promise<void> {
+    if (isClosed) return;
     await usbMidi.openDestination(endpoint.id).catch(failLink);
     if (isClosed || hasOpened) return;
     hasOpened = true;
@@ -82,16 +88,21 @@ function openUsbLink(
 
   enqueueOperation(openDestination);
   return {
-    send(message) {
+    send(message, onNotConfirmed) {
       try {
         usbMidi.sendBytes(Uint8Array.from(message));
+        if (onNotConfirmed) recentSends.recordSend(onNotConfirmed);
         return true;
       } catch {
         failLink();
         return false;
       }
     },
-    verify: verifyPort,
+    verify: () => enqueueOperation(openDestination),
     close: closeLink,
   };
+}
+
+function reportNotConfirmed(callbacks: readonly (() => void)[]): void {
+  callbacks.forEach((onNotConfirmed) => onNotConfirmed());
 }
