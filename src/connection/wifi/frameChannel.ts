@@ -61,7 +61,9 @@ export function startFrameChannel({
 
   // Restarting a timer on every reply would cost two native calls for each MIDI message.
   function checkTimeout(): void {
-    const remainingMs = lastReplyTime + HEARTBEAT_TIMEOUT_MS - performance.now();
+    // A congested link can keep answering while each frame arrives later than the one before.
+    const waitStartTime = Math.min(lastReplyTime, unansweredFrames[0]?.sendTime ?? Infinity);
+    const remainingMs = waitStartTime + HEARTBEAT_TIMEOUT_MS - performance.now();
     if (remainingMs <= 0) return onTimeout();
     timeoutTimer = setTimeout(checkTimeout, Math.ceil(remainingMs));
   }

@@ -210,6 +210,15 @@ describe('an open link', () => {
     expect(transport.getState().status).toBe(status);
   });
 
+  test('ends when its replies are 2 s behind, although they keep arriving', () => {
+    for (let replyCount = 0; replyCount < 3; replyCount += 1) {
+      jest.advanceTimersByTime(1000);
+      socket.emitReply();
+    }
+
+    expect(transport.getState().status).toBe('reconnecting');
+  });
+
   test('reports only the unanswered messages as not confirmed', () => {
     const unconfirmedPrograms: number[] = [];
     for (const program of [1, 2, 3]) {
