@@ -48,6 +48,10 @@ describe('the sample lists', () => {
       ['below two title rows', (text) => `Winter Tour\nSaturday at the Town Hall\n\n${text}`],
       ['below a title row with commas', (text) => `Winter Tour, Leeds, second night\n\n${text}`],
       ['below a title row with a date', (text) => `Setlist - March 3, 2027\n${text}`],
+      ['below a title row with trailing commas', (text) => `Winter Tour,,\n,,\n${text}`],
+      ['below a title row with trailing semicolons', (text) => `Winter Tour;;\n;;\n${text}`],
+      ['below a labelled band name', (text) => `Band,The Examples\n${text}`],
+      ['above rows of only separators', (text) => `${text},,\n;;\n`],
       ['inside a code fence', (text) => '```csv\n' + text + '```'],
       ['with decomposed accents', (text) => text.normalize('NFD')],
     ])('gives the expected cues %s', (_name, transformText) => {
@@ -118,6 +122,7 @@ describe('columns', () => {
     ],
     ['no header', '1,Opener,Em,120,3:45'],
     ['no header and spaces', 'Opener, 120 bpm, E minor'],
+    ['columns aligned with spaces', 'Opener     Em   120'],
     ['dashes between values', '1. Opener - Em - 120'],
   ])('finds title, tempo and key in %s', (_name, text) => {
     expect(parseSetlist(text)).toMatchObject({
@@ -227,6 +232,17 @@ describe('titles', () => {
     ['Opener,Count in\nBlue Notes,Watch the tempo', ['Opener', 'Blue Notes']],
     ['Walk-in,,\nOpener,120,Em\nBows,,', ['Walk-in', 'Opener', 'Bows']],
     ['Walk-in,,\nOpener,120,Em\nStorm,96,D', ['Opener', 'Storm']],
+    ['Time,The Examples\nStorm,The Examples', ['Time', 'Storm']],
+    ['Title:,Winter Tour\nOpener,Us,4\nStorm,Us,2', ['Opener', 'Storm']],
+    ['12. Mai 2027\nOpener,Us,4\nStorm,Us,2', ['Opener', 'Storm']],
+    ['Opener,\nWait, Wait,\nStorm,', ['Opener', 'Wait, Wait', 'Storm']],
+    ['Leeds, 2027\n1. Opener,\n2. Storm,', ['Opener', 'Storm']],
+    ['1.\u2060 \u2060Opener\n2.\u2060 \u2060Storm', ['Opener', 'Storm']],
+    ['1️⃣ Opener\n🔟 Storm', ['Opener', 'Storm']],
+    ['- [x] Opener\n- [ ] Storm', ['Opener', 'Storm']],
+    ['Friday setlist\nOpener\nSet 2 (45 min)\nStorm', ['Opener', 'Storm']],
+    ['# Winter Tour\nOpener\n#9 Dream', ['Opener', '#9 Dream']],
+    ['99  Steps\nWait,  Wait', ['99 Steps', 'Wait, Wait']],
     ['夜の歌,120\nПесня,96', ['夜の歌', 'Песня']],
   ])('reads %j as %j', (text, expectedTitles) => {
     expect(parseTitles(text)).toEqual(expectedTitles);
@@ -306,6 +322,10 @@ describe('warnings', () => {
       'Song,BPM\nOpener,120\nSong,BPM',
       'Row 3: “Song, BPM” is left out because it repeats the header.',
     ],
+    [
+      'Song,Artist\nOpener,Us\nArtist,Song',
+      'Row 3: “Artist, Song” is left out because it names the columns in another order. Import the rows below it on their own.',
+    ],
     ['Friday\n1. Opener', 'Row 1: “Friday” is left out because it is above the start of the list.'],
     [
       'Song,Artist,Notes\nOpener,Us,\nStop, Look,Us,',
@@ -329,6 +349,16 @@ describe('warnings', () => {
     ],
   ])('%j gives %j', (text, expectedWarning) => {
     expect(parseSetlist(text).warnings).toEqual([expectedWarning]);
+  });
+
+  test.each([
+    'Friday\n\nOpener\nStorm',
+    'Friday,\nOpener,120\nBows,',
+    '12. Mai\n1. Opener\n2. Storm',
+  ])('the first row of %j is reported as a possible name of the list', (text) => {
+    expect(parseSetlist(text).warnings).toEqual([
+      expect.stringMatching(/^Row 1: .* could be the name of the list\./),
+    ]);
   });
 
   test('a title is shortened to 120 code points with a warning', () => {

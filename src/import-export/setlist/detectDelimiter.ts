@@ -1,36 +1,44 @@
 // Papa Parse's own guess splits a plain list at the commas in its titles, and title rows mislead it.
-import Papa from 'papaparse';
-
 import { isTextCell } from './cellKinds';
 import { findNamedHeader } from './findHeader';
 import { isTrueForMost, MAX_PREAMBLE_ROW_COUNT, SAMPLE_ROW_COUNT } from './rows';
-import { cleanCell, createRows, splitRecords } from './splitRows';
+import { cleanCell, createRows, PLAIN_LIST_DELIMITER, splitRecords } from './splitRows';
 
 const SAMPLE_TEXT_LENGTH = 64 * 1024;
 const DASH_DELIMITERS = [' - ', ' – ', ' — '];
 /** Those least likely to occur inside a cell come first. */
 const DELIMITERS = ['\t', ';', '|', ',', ...DASH_DELIMITERS];
-/** No typed text contains it, so each line is one cell. */
-const PLAIN_LIST_DELIMITER = Papa.UNIT_SEP;
 /** What follows the comma in "Hello, Goodbye" and in "1,000 Miles". */
 const TITLE_CONTINUATION = /^( |\d{3} )/;
 
 /** False if `record` is a single cell, or a title with `delimiter` as its punctuation. */
 function isTableRecord(record: readonly string[], delimiter: string): boolean {
-  return record.slice(1).some((rawCell) => {
-    const canBePunctuation =
-      DASH_DELIMITERS.includes(delimiter) ||
-      (delimiter === ',' && TITLE_CONTINUATION.test(rawCell));
-    return !canBePunctuation || !isTextCell(rawCell.trim());
-  });
+  return record
+    .slice(1)
+    .filter(isFilledCell)
+    .some((rawCell) => {
+      const canBePunctuation =
+        DASH_DELIMITERS.includes(delimiter) ||
+        (delimiter === ',' && TITLE_CONTINUATION.test(rawCell));
+      return !canBePunctuation || !isTextCell(rawCell.trim());
+    });
+}
+
+function isFilledCell(rawCell: string): boolean {
+  return cleanCell(rawCell) !== '';
+}
+
+/** False for an empty record and for "Walk-in,,", which occur in both tables and plain lists. */
+function isConclusiveRecord(record: readonly string[]): boolean {
+  return (record.length > 1 ? record.slice(1) : record).some(isFilledCell);
 }
 
 function isTable(records: readonly string[][], delimiter: string): boolean {
   const tableFlags = records
-    .filter((record) => record.some((rawCell) => cleanCell(rawCell) !== ''))
+    .filter(isConclusiveRecord)
     .slice(0, SAMPLE_ROW_COUNT)
     .map((record) => isTableRecord(record, delimiter));
-  if (tableFlags.length === 0 || isTrueForMost(tableFlags, Boolean)) return true;
+  if (isTrueForMost(tableFlags, Boolean)) return true;
 
   // A short table can have as many rows in its preamble as in its body.
   const preambleRowCount = tableFlags.lastIndexOf(false) + 1;

@@ -1,12 +1,14 @@
 import { isKeyCell, isTempoCell } from './cellKinds';
-import { matchHeaderName } from './headerNames';
-import { listFilledCells, MAX_PREAMBLE_ROW_COUNT } from './rows';
+import { type HeaderKind, matchHeaderName } from './headerNames';
+import { isTrueForMost, listFilledCells, MAX_PREAMBLE_ROW_COUNT } from './rows';
 import type { SetlistRow } from './types';
 
 const MAX_HEADER_ROW_INDEX = 20;
 const NUMBER_OR_TIME = /^\d[\d.,:/-]*$/;
 const SINGLE_COLUMN_HEADER =
   /^((song|track|cue)[ _]?(title|name)|title|song|cue|(set|song|cue) ?list)s?:?$/i;
+/** Any other lone name in the first cell, such as "Time" or "Preset", is more likely a title. */
+const FIRST_COLUMN_KINDS: readonly HeaderKind[] = ['title', 'scene', 'rowNumber'];
 
 /** Returns how many cells are known column names, or 0 if `row` cannot be a header. */
 export function countHeaderNames(row: SetlistRow): number {
@@ -40,7 +42,16 @@ export function findHeader(rows: readonly SetlistRow[]): SetlistRow | undefined 
   const topRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT + 1);
   const firstWideRow = topRows.find((row) => listFilledCells(row).length > 1);
   if (!firstWideRow) return topRows.find(({ cells }) => SINGLE_COLUMN_HEADER.test(cells.join('')));
-  // A theatre's first cue is often called "Preset".
-  const startsWithPreset = matchHeaderName(firstWideRow.cells[0] ?? '')?.kind === 'program';
-  return !startsWithPreset && countHeaderNames(firstWideRow) > 0 ? firstWideRow : undefined;
+  return isPartlyNamedHeader(firstWideRow, topRows) ? firstWideRow : undefined;
+}
+
+/** Tests a row that has at most one known column name. */
+function isPartlyNamedHeader(row: SetlistRow, topRows: readonly SetlistRow[]): boolean {
+  const firstName = matchHeaderName(row.cells[0] ?? '');
+  if (firstName && !FIRST_COLUMN_KINDS.includes(firstName.kind)) return false;
+  const isNarrowerThanBody = isTrueForMost(
+    topRows.slice(topRows.indexOf(row) + 1),
+    (bodyRow) => listFilledCells(bodyRow).length > row.cells.length,
+  );
+  return !isNarrowerThanBody && countHeaderNames(row) > 0;
 }

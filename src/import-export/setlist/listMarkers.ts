@@ -1,6 +1,18 @@
-/** "1. ", "1) ", "(1) ", "#1 ", "1: ", "1 - ", "1.Opener" and bullets, but not "5:15" or "1-2-3". */
-const LIST_MARKER =
-  /^(?:\(?\d{1,4}[a-z]?[.):](?:\s+|(?=[^\d\s]))|#\d{1,4}[.:]?\s+|\d{1,3}\s*[-–—]\s+|[-–—*+]\s+|[•·◦▪●]\s*)(?=\S)/;
+const MARKER_PATTERNS = [
+  // "1. ", "1) ", "(1) ", "1: " and "1.Opener", but not "5:15".
+  /\(?\d{1,4}[a-z]?[.):](?:\s+|(?=[^\d\s]))/,
+  /#\d{1,4}[.:]?\s+/,
+  // "1 - ", but not "1-2-3".
+  /\d{1,3}\s*[-–—]\s+/,
+  // Keycap emoji.
+  /(?:\d\ufe0f?\u20e3|🔟)+\s*/,
+  // Bullets and check boxes.
+  /[-–—*+]\s+(?:\[[ xX]\]\s+)?/,
+  /[•·◦▪●☐☑✓]\ufe0f?\s*/,
+];
+const LIST_MARKER = new RegExp(
+  `^(?:${MARKER_PATTERNS.map(({ source }) => source).join('|')})(?=\\S)`,
+);
 const LEADING_NUMBER = /^\d+\s+/;
 
 export function hasListMarker(text: string): boolean {

@@ -10,7 +10,7 @@ import { readProgramCell, readTempoCell, readTextCell } from './readCells';
 import { detectKeyNotation, type KeyNotation, readKeyCell } from './readKeyCell';
 import { createExtraCellCheck, findSkipReason, listTitleWarnings } from './rowChecks';
 import { sampleColumn } from './rows';
-import { listColumnWarnings, listPreambleWarnings } from './tableWarnings';
+import { listColumnWarnings, listFirstRowWarnings, listPreambleWarnings } from './tableWarnings';
 import type {
   CellResult,
   ColumnRole,
@@ -39,7 +39,11 @@ export function readCues(
   const format = { ...options, roles, listMarker: detectListMarker(titles), keyNotation };
   const hasExtraCells = createExtraCellCheck(table);
   const cues: CueFields[] = [];
-  const warnings = [...listPreambleWarnings(table), ...listColumnWarnings(table, roles)];
+  const warnings = [
+    ...listPreambleWarnings(table),
+    ...listFirstRowWarnings(table),
+    ...listColumnWarnings(table, roles),
+  ];
 
   for (const row of bodyRows) {
     const title = joinCells(row, roles, 'title');

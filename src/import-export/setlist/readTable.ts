@@ -9,12 +9,14 @@ import {
   MAX_PREAMBLE_ROW_COUNT,
   SAMPLE_ROW_COUNT,
 } from './rows';
-import { createRows, splitRecords } from './splitRows';
+import { cleanCell, createRows, PLAIN_LIST_DELIMITER, splitRecords } from './splitRows';
 import type { SetlistRow, SetlistTable } from './types';
 
-const INVISIBLE_CHARACTERS = /[\ufeff\u200b]/g;
+/** Chat apps put these around the numbers of a list. */
+const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u200e\u2060]/g;
 /** Excel reads a first line such as "sep=;" as an instruction, and shows no row for it. */
 const SEPARATOR_DIRECTIVE = /^"?sep=."?\n/i;
+const COLUMN_GAP = /[ \u00a0]{2,}/;
 
 /** Splits `text` into cells and finds the header, if there is one. */
 export function readTable(text: string): SetlistTable {
@@ -24,7 +26,9 @@ export function readTable(text: string): SetlistTable {
     .replace(/\r\n|[\r\u2028\u2029]/g, '\n')
     .replace(SEPARATOR_DIRECTIVE, '');
   const delimiter = detectDelimiter(normalizedText);
-  const rows = createRows(splitRecords(normalizedText, delimiter));
+  const delimitedRows = createRows(splitRecords(normalizedText, delimiter));
+  const rows =
+    delimiter === PLAIN_LIST_DELIMITER ? splitAlignedColumns(delimitedRows) : delimitedRows;
 
   const headerRow = findHeader(rows) ?? null;
   const preambleRowCount = headerRow ? rows.indexOf(headerRow) : countPreambleRows(rows);
@@ -36,12 +40,34 @@ export function readTable(text: string): SetlistTable {
   };
 }
 
-/** True for a row that is numbered, has a key or a tempo, or has the table's number of cells. */
-function isListEntry(row: SetlistRow, typicalCellCount: number): boolean {
-  const [firstCell = '', ...laterCells] = listFilledCells(row);
-  if (hasListMarker(firstCell)) return true;
-  if (laterCells.some((cell) => isKeyCell(cell) || isTempoCell(cell))) return true;
-  return laterCells.length > 0 && row.cells.length >= typicalCellCount;
+/** Splits lines at runs of spaces, if that reveals keys or tempos. */
+function splitAlignedColumns(lines: readonly SetlistRow[]): readonly SetlistRow[] {
+  const rows = lines.map((line) => ({
+    ...line,
+    cells: line.cells.flatMap((cell) => cell.split(COLUMN_GAP)).map(cleanCell),
+  }));
+  return isTrueForMost(rows.slice(0, SAMPLE_ROW_COUNT), hasKeyOrTempo) ? rows : lines;
+}
+
+function hasKeyOrTempo(row: SetlistRow): boolean {
+  return listFilledCells(row)
+    .slice(1)
+    .some((cell) => isKeyCell(cell) || isTempoCell(cell));
+}
+
+function startsWithListMarker(row: SetlistRow): boolean {
+  return hasListMarker(listFilledCells(row)[0] ?? '');
+}
+
+/** Returns a test for rows that have a key or a tempo, or the same form as most of `rows`. */
+function createListEntryCheck(rows: readonly SetlistRow[]): (row: SetlistRow) => boolean {
+  const isMarkedList = rows.filter(startsWithListMarker).length >= Math.min(2, rows.length / 2);
+  const typicalCellCount = getTypicalCellCount(rows);
+  return (row) => {
+    if (hasKeyOrTempo(row)) return true;
+    if (isMarkedList) return startsWithListMarker(row);
+    return listFilledCells(row).length > 1 && row.cells.length >= typicalCellCount;
+  };
 }
 
 /**
@@ -50,8 +76,7 @@ function isListEntry(row: SetlistRow, typicalCellCount: number): boolean {
  */
 function countPreambleRows(rows: readonly SetlistRow[]): number {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const typicalCellCount = getTypicalCellCount(sampleRows);
-  const entryFlags = sampleRows.map((row) => isListEntry(row, typicalCellCount));
+  const entryFlags = sampleRows.map(createListEntryCheck(sampleRows));
   const startIndex = entryFlags.indexOf(true);
   const firstBodyRow = rows[startIndex];
   const lastPreambleRow = rows[startIndex - 1];

@@ -3,7 +3,8 @@ import type { SetlistRow, SetlistTable } from './types';
 import { quoteValue } from './warnings';
 
 const SECTION_HEADINGS = [
-  /^\W*(set|act) ?(\d+|i{1,3}|iv|v|one|two|three|four)\W*$/i,
+  /^\W*(set|act) ?(\d+|i{1,3}|iv|v|one|two|three|four)(\W+\d+( ?min\w*|:\d\d( ?[ap]m)?))?\W*$/i,
+  /^#{1,3} |\b(set ?list|running order)\b/i,
   /^\W*(first|second|third|1st|2nd|3rd) (set|half)\W*$/i,
   // Without the punctuation, "Encore" and "Interval" can be cues.
   /^\W*(encores?|break|interval|intermission) *[-–—:=*\])]+$/i,
@@ -30,10 +31,16 @@ export function findSkipReason(
   headerRow: SetlistRow | null,
 ): string | null {
   if (title === '') return 'has no title';
-  if (headerRow && hasSameCells(row, headerRow)) return 'repeats the header';
+  if (headerRow && hasSameCells(row.cells, headerRow.cells)) return 'repeats the header';
+  if (headerRow && hasSameCells(listFilledCells(row).sort(), listFilledCells(headerRow).sort())) {
+    return 'names the columns in another order. Import the rows below it on their own';
+  }
   if (TOTAL_LABEL.test(title)) return 'looks like a total';
-  const isHeading = SECTION_HEADINGS.some((pattern) => pattern.test(title));
-  return isHeading && listFilledCells(row).length === 1 ? 'looks like a heading' : null;
+  return isHeading(title) && listFilledCells(row).length === 1 ? 'looks like a heading' : null;
+}
+
+export function isHeading(title: string): boolean {
+  return SECTION_HEADINGS.some((pattern) => pattern.test(title));
 }
 
 /** A stray delimiter can cut a title short, and a stray quote can merge it with the next rows. */
@@ -43,15 +50,16 @@ export function listTitleWarnings(
   hasExtraCells: boolean,
 ): string[] {
   const title = row.cells[titleIndex] ?? '';
-  if (hasExtraCells)
+  if (hasExtraCells) {
     return [`${quoteValue(title)} has more cells than most rows. Check its title.`];
+  }
   return title.includes('\n')
     ? [`${quoteValue(title)} is joined from several lines. Check its title.`]
     : [];
 }
 
-function hasSameCells(row: SetlistRow, headerRow: SetlistRow): boolean {
-  return headerRow.cells.every(
-    (cell, index) => cell.toLowerCase() === (row.cells[index] ?? '').toLowerCase(),
+function hasSameCells(cells: readonly string[], headerCells: readonly string[]): boolean {
+  return headerCells.every(
+    (headerCell, index) => headerCell.toLowerCase() === (cells[index] ?? '').toLowerCase(),
   );
 }

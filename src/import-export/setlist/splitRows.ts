@@ -2,8 +2,12 @@ import Papa from 'papaparse';
 
 import type { SetlistRow } from './types';
 
-/** A dash that stands for "none", a ruled line, or Markdown's ":---:" and code fence. */
-const PLACEHOLDER_CELL = /^(:?[-–—=_]+:?|```\w*)$/;
+/** No typed text contains it, so each line is one cell. */
+export const PLAIN_LIST_DELIMITER = Papa.UNIT_SEP;
+/** What a spreadsheet adds to a one-column list when another row is wider. */
+const TRAILING_SEPARATORS = /(?<![,;|\t \u00a0])[,;|\t \u00a0]+$/gm;
+/** A dash that stands for "none", a ruled line, Markdown's ":---:" and code fence, or separators. */
+const PLACEHOLDER_CELL = /^(:?[-–—=_*]+:?|```\w*|[,;|\s]+)$/;
 
 /**
  * Papa Parse needs a quoted cell to start right after the delimiter, and after a quote that is part
@@ -26,7 +30,8 @@ function normalizeQuotes(text: string, delimiter: string): string {
 
 /** Returns every record with its cells as they were typed. `text` has "\n" line ends. */
 export function splitRecords(text: string, delimiter: string): string[][] {
-  return Papa.parse<string[]>(normalizeQuotes(text, delimiter), { delimiter, newline: '\n' }).data;
+  const lines = delimiter === PLAIN_LIST_DELIMITER ? text.replace(TRAILING_SEPARATORS, '') : text;
+  return Papa.parse<string[]>(normalizeQuotes(lines, delimiter), { delimiter, newline: '\n' }).data;
 }
 
 export function cleanCell(rawCell: string): string {

@@ -1,9 +1,12 @@
 import { isTextCell } from './cellKinds';
 import { countHeaderNames } from './findHeader';
 import { matchHeaderName } from './headerNames';
+import { isHeading } from './rowChecks';
 import { listFilledCells, sampleColumn } from './rows';
-import type { ColumnRole, SetlistTable } from './types';
+import type { ColumnRole, SetlistRow, SetlistTable } from './types';
 import { formatRowWarning, formatSkippedRowWarning, quoteValue } from './warnings';
+
+const FIRST_ITEM_NUMBER = /^0?1[.)]/;
 
 /** Warns about each preamble row that could be a cue. A short row above a clear header cannot. */
 export function listPreambleWarnings({ preambleRows, headerRow }: SetlistTable): string[] {
@@ -12,6 +15,30 @@ export function listPreambleWarnings({ preambleRows, headerRow }: SetlistTable):
   return preambleRows
     .filter((row) => listFilledCells(row).length >= minCellCount)
     .map((row) => formatSkippedRowWarning(row, 'is above the start of the list'));
+}
+
+/** Warns if nothing marks the start of the list and its first row could be its name. */
+export function listFirstRowWarnings({
+  preambleRows,
+  headerRow,
+  bodyRows,
+}: SetlistTable): string[] {
+  if (headerRow || preambleRows.length > 0 || !isFirstRowAmbiguous(bodyRows)) return [];
+  const [row] = bodyRows;
+  const title = quoteValue(row.cells.join(''));
+  const advice = `To leave it out, turn on “Row ${row.rowNumber} is a header”.`;
+  return [formatRowWarning(row, `${title} could be the name of the list. ${advice}`)];
+}
+
+/** True for a single cell above an empty row, above a wider row or above item 1. */
+function isFirstRowAmbiguous([firstRow, secondRow, thirdRow]: readonly SetlistRow[]): boolean {
+  if (!thirdRow) return false;
+  const [title, ...laterCells] = listFilledCells(firstRow);
+  if (laterCells.length > 0 || isHeading(title) || FIRST_ITEM_NUMBER.test(title)) return false;
+  const secondCells = listFilledCells(secondRow);
+  const isSetApart =
+    secondRow.rowNumber - firstRow.rowNumber > thirdRow.rowNumber - secondRow.rowNumber;
+  return isSetApart || secondCells.length > 1 || FIRST_ITEM_NUMBER.test(secondCells[0]);
 }
 
 /** Warns about the ignored columns whose absence changes what the list means. */

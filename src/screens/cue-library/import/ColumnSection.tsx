@@ -34,7 +34,7 @@ export function ColumnSection({ draft, onChange }: ColumnSectionProps): ReactEle
         ))}
       </ScrollView>
       <SwitchRow
-        title={`Row ${firstRowNumber} names the columns`}
+        title={`Row ${firstRowNumber} is a header`}
         subtitle={draft.table.preambleRows.length > 0 && 'The rows above it are left out.'}
         value={headerRow !== null}
         onChange={() => onChange(toggleHeaderRow(draft))}

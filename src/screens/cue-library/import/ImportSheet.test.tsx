@@ -56,7 +56,7 @@ test('a column takes the meaning that the user gives it', async () => {
 test('an undetected header can be marked as one', async () => {
   await previewText('曲名\nOpener');
 
-  await pressElement('switch', 'Row 1 names the columns');
+  await pressElement('switch', 'Row 1 is a header');
 
   expect(screen.getByRole('button', { name: 'Add 1 cue' })).toBeEnabled();
 });
