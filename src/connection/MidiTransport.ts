@@ -48,7 +48,7 @@ export type PairingPolicy = 'never' | 'ifUnpaired' | 'always';
 export interface ConnectOptions {
   /** The saved or typed name and address, which work without discovery. */
   knownEndpoint?: EndpointInfo;
-  /** Applies to the first attempt only: a retry never asks to pair. Defaults to `never`. */
+  /** Applies until an attempt reaches the endpoint, for at most 60 s. Defaults to `never`. */
   pairingPolicy?: PairingPolicy;
   /** Defaults to true. */
   autoReconnect?: boolean;

@@ -141,14 +141,41 @@ test.each(['notPaired', 'pairingDenied', 'appOutdated', 'bridgeOutdated'] as con
   },
 );
 
-test('a retry does not ask to pair, although the first attempt could', async () => {
-  transport.setRefusal('unreachable');
-  await connectTransport({ pairingPolicy: 'ifUnpaired' });
+describe('a connect that may pair', () => {
+  test('asks on a retry if the Local Network prompt blocked its first attempt', async () => {
+    transport.setRefusal('unreachable');
+    await connectTransport({ pairingPolicy: 'ifUnpaired' });
 
-  transport.setRefusal('notPaired');
-  await jest.advanceTimersByTimeAsync(1000);
+    transport.setRefusal('notPaired');
+    await jest.advanceTimersByTimeAsync(1000);
 
-  expect(transport.getState()).toMatchObject({ failure: 'notPaired', pairingCode: null });
+    expect(transport.getState().pairingCode).toBe('482913');
+  });
+
+  test('does not ask if it reaches the bridge more than 60 s later', async () => {
+    transport.setRefusal('unreachable');
+    await connectTransport({ pairingPolicy: 'ifUnpaired' });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    transport.setRefusal('notPaired');
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(transport.getState()).toMatchObject({ failure: 'notPaired', pairingCode: null });
+  });
+
+  test.each([
+    ['its request', 'notPaired'],
+    ['its link', null],
+  ] as const)('does not ask after %s was lost', async (_subject, refusal) => {
+    transport.setRefusal(refusal);
+    await connectTransport({ pairingPolicy: 'ifUnpaired' });
+
+    transport.setRefusal('notPaired');
+    transport.dropConnection();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(transport.getState()).toMatchObject({ failure: 'notPaired', pairingCode: null });
+  });
 });
 
 test('a new link receives the momentary addresses that were set without one', async () => {

@@ -13,6 +13,12 @@ import {
 import { createReconnectTimer } from './reconnectTimer';
 import type { Link, LinkListener, TransportDriver } from './TransportDriver';
 
+/**
+ * How long after `connect` a retry may still ask to pair. iOS fails every attempt while its Local
+ * Network prompt is open, but a much later request would appear in the middle of a show.
+ */
+const PAIRING_POLICY_DURATION_MS = 60_000;
+
 export const DISCONNECTED_STATE: LinkState = {
   status: 'disconnected',
   target: null,
@@ -53,6 +59,7 @@ export function createLinkStateMachine({
   let state = DISCONNECTED_STATE;
   let link: Link | null = null;
   let pairingPolicy: PairingPolicy = 'never';
+  let pairingDeadline = 0;
   let autoReconnect = true;
   let momentaryAddresses: readonly MidiAddress[] = [];
 
@@ -75,6 +82,7 @@ export function createLinkStateMachine({
 
   function startAttempt(): void {
     closeLink();
+    if (performance.now() > pairingDeadline) pairingPolicy = 'never';
     if (state.target) tryCandidates(listCandidates(state.target));
   }
 
@@ -116,8 +124,9 @@ export function createLinkStateMachine({
   }
 
   function handleFailure(failure: LinkFailure): void {
-    const { target } = state;
-    pairingPolicy = 'never';
+    const { status, target, pairingCode } = state;
+    const hasReachedEndpoint = status === 'connected' || pairingCode !== null;
+    if (hasReachedEndpoint) pairingPolicy = 'never';
     const isRetryable = failure === 'unreachable' || failure === 'lost';
     if (!autoReconnect || !isRetryable) return stopConnecting({ target, failure });
     reconnectTimer.scheduleRetry();
@@ -129,6 +138,7 @@ export function createLinkStateMachine({
 
     connect(target, options) {
       pairingPolicy = options.pairingPolicy ?? 'never';
+      pairingDeadline = performance.now() + PAIRING_POLICY_DURATION_MS;
       autoReconnect = options.autoReconnect ?? true;
       reconnectTimer.resetSchedule();
       updateState({ ...DISCONNECTED_STATE, status: 'connecting', target });

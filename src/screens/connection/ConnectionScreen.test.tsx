@@ -42,6 +42,14 @@ test('Disconnect leaves the bridge available', async () => {
   expect(screen.getByRole('button', { name: 'Connect Stage MacBook' })).toBeOnTheScreen();
 });
 
+test('tapping the name of an available bridge connects to it', async () => {
+  await openScreen({ isPaired: false });
+
+  await pressElement(/^Stage MacBook/);
+
+  expect(screen.getByRole('button', { name: 'Disconnect Stage MacBook' })).toBeOnTheScreen();
+});
+
 test('a search that finds nothing says what to check', async () => {
   wifi.setEndpoints([]);
   await openScreen({ isPaired: false });

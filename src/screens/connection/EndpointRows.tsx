@@ -84,7 +84,8 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
     },
   ];
   // On a network that blocks mDNS, a bridge is never found but its saved address still works.
-  if (status === 'notFound' && endpoint.host !== null) {
+  const canTryLastAddress = status === 'notFound' && endpoint.host !== null;
+  if (canTryLastAddress) {
     menuItems.unshift({
       label: 'Try the last address',
       icon: 'lan-connect',
@@ -106,6 +107,7 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
             {formatStatusSuffix(props, isWide)}
           </>
         }
+        onPress={action === 'Connect' || canTryLastAddress ? handleConnect : undefined}
       >
         {action && (
           <Button

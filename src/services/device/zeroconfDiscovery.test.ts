@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 
+import { waitForTimeout } from '@/src/utils/timers';
+
 import { createZeroconfDiscovery } from './zeroconfDiscovery';
 
 const BRIDGE_SERVICE = {
@@ -16,7 +18,9 @@ jest.mock('react-native-zeroconf', () => ({
   default: jest.fn(() => mockZeroconf),
 }));
 
-function createMockZeroconf(access: string) {
+beforeEach(() => jest.useFakeTimers());
+
+function createMockZeroconf(access: string | Promise<string>) {
   return Object.assign(new EventEmitter(), {
     scan: jest.fn(),
     stop: jest.fn(),
@@ -25,8 +29,7 @@ function createMockZeroconf(access: string) {
   });
 }
 
-async function startScan(access = 'granted') {
-  jest.useFakeTimers();
+async function startScan(access: string | Promise<string> = 'granted') {
   mockZeroconf = createMockZeroconf(access);
   const listener = {
     onEndpointsChange: jest.fn(),
@@ -99,7 +102,7 @@ test.each([
 test.each([
   ['denied', [[true]]],
   ['granted', [[false]]],
-  ['unknown', []],
+  ['unknown', [[false]]],
 ])('access result %s is reported as %j', async (access, expectedCalls) => {
   const { listener } = await startScan(access);
 
@@ -111,9 +114,25 @@ test.each([
   ['NsdManager', 7, [[true]]],
   ['RNZeroconf', 'TIMEOUT', []],
 ])('error %s %s is reported as %j', async (domain, code, expectedCalls) => {
-  const { listener } = await startScan('unknown');
+  const { listener } = await startScan();
+  listener.onAccessChange.mockClear();
 
   mockZeroconf.emit('error', { domain, code });
 
   expect(listener.onAccessChange.mock.calls).toEqual(expectedCalls);
 });
+
+test.each([
+  ['denied', 'resolved', BRIDGE_SERVICE, false],
+  ['unknown', 'error', { domain: 'DNSSD', code: -65570 }, true],
+])(
+  'a late access result %s does not override event %s',
+  async (access, event, payload, isDenied) => {
+    const { listener } = await startScan(waitForTimeout(5000).then(() => access));
+
+    mockZeroconf.emit(event, payload);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listener.onAccessChange).toHaveBeenLastCalledWith(isDenied);
+  },
+);

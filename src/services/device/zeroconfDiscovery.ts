@@ -40,6 +40,7 @@ function startRepeatingScan(listener: DiscoveryListener, delayMs: number): Unsub
   let services: Service[] = [];
   let timer = setTimeout(startScan, delayMs);
   let isStopped = false;
+  let hasScanReportedAccess = false;
 
   function startScan(): void {
     resolvedNames.clear();
@@ -62,16 +63,22 @@ function startRepeatingScan(listener: DiscoveryListener, delayMs: number): Unsub
     listener.onEndpointsChange(services.flatMap(listServiceEndpoints));
   }
 
+  function reportScanAccess(isAccessDenied: boolean): void {
+    hasScanReportedAccess = true;
+    listener.onAccessChange(isAccessDenied);
+  }
+
   async function checkAccess(): Promise<void> {
     // The app declares no Android permission for this, so there is none to request.
     const access = await zeroconf
       .checkLocalNetworkAccess({ type: SERVICE_TYPE, request: false })
       .catch(() => 'unknown');
-    if (!isStopped && access !== 'unknown') listener.onAccessChange(access === 'denied');
+    // `denied` and `unknown` are only timeouts, so what the scan itself has seen takes precedence.
+    if (!isStopped && !hasScanReportedAccess) listener.onAccessChange(access === 'denied');
   }
 
   zeroconf.on('resolved', (service) => {
-    listener.onAccessChange(false);
+    reportScanAccess(false);
     // The access check advertises its own `rnzeroconf-*` service, which has no id.
     const bridgeId = listServiceEndpoints(service)[0]?.id;
     if (bridgeId === undefined) return;
@@ -84,7 +91,7 @@ function startRepeatingScan(listener: DiscoveryListener, delayMs: number): Unsub
   });
   // The next rescan recovers from every other error.
   zeroconf.on('error', ({ domain, code }) => {
-    if (code === ACCESS_DENIED_CODES[domain]) listener.onAccessChange(true);
+    if (code === ACCESS_DENIED_CODES[domain]) reportScanAccess(true);
   });
   void checkAccess();
 
