@@ -30,6 +30,7 @@ test('a second launch exits with the address of the running window', async () =>
   expect(await secondLaunch.waitForExit()).toBe(0);
   expect(secondLaunch.outputLines).toEqual([
     `Cuelight Bridge is already running. Its window is at ${bridge.windowUrl}`,
+    'To start it with other options, quit it first.',
   ]);
 });
 

@@ -3,13 +3,12 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import open from 'open';
 
-import { getErrorMessage } from '@/src/utils/errors';
-
 import type { MidiSystem } from '../output/MidiSystem';
 import { startBridge } from '../startBridge';
 import type { ReadWindowAsset } from '../window/windowAssets';
 import { formatBridgeName } from './bridgeName';
 import { type CliOptions, parseCliOptions, USAGE } from './cliOptions';
+import { describeStartError } from './describeStartError';
 import { formatStartupReport } from './formatStartupReport';
 import { acquireInstanceLock, publishWindowUrl, releaseInstanceLock } from './instanceLock';
 import { stopOnExit } from './stopOnExit';
@@ -36,6 +35,7 @@ async function launchBridge(options: CliOptions, services: CliServices): Promise
   const runningWindowUrl = await acquireInstanceLock(configDirectory);
   if (runningWindowUrl) {
     console.log(`Cuelight Bridge is already running. Its window is at ${runningWindowUrl}`);
+    console.log('To start it with other options, quit it first.');
     return runningWindowUrl;
   }
 
@@ -57,7 +57,7 @@ async function launchBridge(options: CliOptions, services: CliServices): Promise
 
   stopOnExit(quitBridge);
   await publishWindowUrl(configDirectory, bridge.windowUrl);
-  console.log(formatStartupReport(bridge.getState(), bridge.windowUrl));
+  console.log(formatStartupReport(bridge, options.port));
   return bridge.windowUrl;
 }
 
@@ -72,8 +72,7 @@ export async function runCli(args: string[], services: CliServices): Promise<voi
     const windowUrl = await launchBridge(options, services);
     if (options.shouldOpenWindow) await openWindow(windowUrl);
   } catch (error) {
-    console.error(`Cuelight Bridge could not start: ${getErrorMessage(error)}`);
-    console.error('Run it with --help to see its options.');
+    console.error(describeStartError(error));
     process.exit(1);
   }
 }

@@ -13,6 +13,11 @@ export interface OutputState {
   portNames: string[];
 }
 
+/** Returns the outputs that can be opened now. */
+export function listOutputNames({ supportsVirtualPorts, portNames }: OutputState): string[] {
+  return supportsVirtualPorts ? [DEFAULT_OUTPUT_NAME, ...portNames] : portNames;
+}
+
 /** Returns the text that the window and the terminal show, or null if the output is open. */
 export function describeOutputProblem({ status, selectedName }: OutputState): ProblemText | null {
   switch (status) {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import {
   DEFAULT_OUTPUT_NAME,
   describeOutputProblem,
+  listOutputNames,
   type OutputState,
 } from '../../src/output/outputState';
 import { Icon } from '../components/Icon';
@@ -16,9 +17,8 @@ interface OutputSectionProps {
   sendCommand: SendCommand;
 }
 
-function listOptionNames({ supportsVirtualPorts, portNames, selectedName }: OutputState): string[] {
-  const virtualPortNames = supportsVirtualPorts ? [DEFAULT_OUTPUT_NAME] : [];
-  return [...new Set([...virtualPortNames, ...portNames, selectedName])];
+function listOptionNames(output: OutputState): string[] {
+  return [...new Set([...listOutputNames(output), output.selectedName])];
 }
 
 function getOptionLabel(name: string, output: OutputState): string {
