@@ -95,6 +95,18 @@ test('a Note Off for an unplugged port is not sent to another port', () => {
   expect(midiSystem.outputMessages).toEqual([]);
 });
 
+test('selecting another port ends the notes that are on at the old one', () => {
+  const { midiSystem, output } = openSynthOutput();
+  output.sendMessage([0x90, 60, 100]);
+  output.sendMessage([0x90, 62, 100]);
+  output.sendMessage([0x80, 62, 0]);
+  output.sendMessage([0xb0, 7, 100]);
+
+  output.selectPort('Cuelight');
+
+  expect(midiSystem.getPortMessages('Synth').slice(4)).toEqual(['80 3C 00']);
+});
+
 test('a Note Off written before an unplug is detected is sent when the port returns', () => {
   const { midiSystem, output } = openSynthOutput();
   midiSystem.unplugDevice('Synth');

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { MidiMessage } from '@/src/midi/messages';
 import { createListenerSet, type Unsubscribe } from '@/src/utils/listenerSet';
 
+import { createActiveNotes } from './activeNotes';
 import type { MidiPort, MidiPortInfo, MidiSystem } from './MidiSystem';
 import { DEFAULT_OUTPUT_NAME, type OutputState, type OutputStatus } from './outputState';
 import { createPendingReleases } from './pendingReleases';
@@ -16,6 +17,7 @@ export interface MidiOutput {
   sendMessage: (message: MidiMessage) => boolean;
   /** Repeats the release that was just sent when the port reopens, if it may have been lost. */
   retainRelease: (message: MidiMessage) => void;
+  /** First ends the notes that are on at the old port, which no later Note Off could reach. */
   selectPort: (name: string) => void;
   getState: () => OutputState;
   subscribe: (listener: () => void) => Unsubscribe;
@@ -27,6 +29,7 @@ export function openMidiOutput(midiSystem: MidiSystem | null, initialName: strin
   const supportsVirtualPorts = midiSystem?.supportsVirtualPorts ?? false;
   const listeners = createListenerSet();
   const pendingReleases = createPendingReleases();
+  const activeNotes = createActiveNotes();
   let activePort: (MidiPort & { systemName: string }) | null = null;
   let state: OutputState = {
     selectedName: initialName,
@@ -94,6 +97,7 @@ export function openMidiOutput(midiSystem: MidiSystem | null, initialName: strin
   function sendMessage(message: MidiMessage): boolean {
     const isWritten = writeMessage(message);
     pendingReleases.trackMessage(message, isWritten);
+    activeNotes.trackMessage(message);
     return isWritten;
   }
 
@@ -104,6 +108,7 @@ export function openMidiOutput(midiSystem: MidiSystem | null, initialName: strin
     sendMessage,
     retainRelease: pendingReleases.addRelease,
     selectPort(name) {
+      activeNotes.drainNoteOffs().forEach(writeMessage);
       closePort();
       pendingReleases.clear();
       refreshPorts(name);
