@@ -165,6 +165,15 @@ describe('pairing', () => {
     expect(await client.waitForCloseCode()).toBe(4001);
   });
 
+  test('a client’s new request replaces the one on its dead socket', async () => {
+    const { bridge, client } = await startPairing();
+
+    await requestPairing(bridge.port, { clientName: 'Second attempt' });
+    await client.waitForCloseCode();
+
+    expect(bridge.getState().pairingRequests).toMatchObject([{ clientName: 'Second attempt' }]);
+  });
+
   test('Allow pairs nothing after the app has cancelled', async () => {
     const { bridge, client, request } = await startPairing();
     client.webSocket.close();

@@ -68,6 +68,9 @@ export function startHandshake(options: HandshakeOptions): void {
   }
 
   function handlePairRequest(message: PairRequestMessage): void {
+    const { clientId, pairingCode } = message;
+    // After a Wi-Fi drop, the client's request on its dead socket would block it for up to 60 s.
+    if (!pairingRequestId) pairingRequests.denyClientRequest(clientId, remoteAddress);
     if (pairingRequests.listRequests().some((other) => other.remoteAddress === remoteAddress)) {
       socket.close(CLOSE_CODES.limitExceeded);
       return;
@@ -75,8 +78,8 @@ export function startHandshake(options: HandshakeOptions): void {
     const clientName = normalizeClientName(message.clientName);
     restartTimer(denyPairing, PAIRING_TIMEOUT_MS);
     pairingRequestId = pairingRequests.addRequest(
-      { clientName, pairingCode: message.pairingCode, remoteAddress },
-      (isAllowed) => (isAllowed ? allowPairing(message.clientId, clientName) : denyPairing()),
+      { clientId, clientName, pairingCode, remoteAddress },
+      (isAllowed) => (isAllowed ? allowPairing(clientId, clientName) : denyPairing()),
     );
   }
 

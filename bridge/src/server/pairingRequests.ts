@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export interface PairingRequest {
   id: string;
+  clientId: string;
   clientName: string;
   pairingCode: string;
   remoteAddress: string;
@@ -16,6 +17,7 @@ export interface PairingRequests {
   removeRequest: (requestId: string) => void;
   /** Does nothing if the request has expired or was cancelled. */
   answerRequest: (requestId: string, isAllowed: boolean) => void;
+  denyClientRequest: (clientId: string, remoteAddress: string) => void;
   listRequests: () => PairingRequest[];
 }
 
@@ -26,6 +28,12 @@ export function createPairingRequests(onChange: () => void): PairingRequests {
     if (entries.delete(requestId)) onChange();
   }
 
+  function answerRequest(requestId: string, isAllowed: boolean): void {
+    const entry = entries.get(requestId);
+    removeRequest(requestId);
+    entry?.onAnswer(isAllowed);
+  }
+
   return {
     addRequest(fields, onAnswer) {
       const id = randomUUID();
@@ -34,10 +42,12 @@ export function createPairingRequests(onChange: () => void): PairingRequests {
       return id;
     },
     removeRequest,
-    answerRequest(requestId, isAllowed) {
-      const entry = entries.get(requestId);
-      removeRequest(requestId);
-      entry?.onAnswer(isAllowed);
+    answerRequest,
+    denyClientRequest(clientId, remoteAddress) {
+      for (const { request } of entries.values()) {
+        const isMatch = request.clientId === clientId && request.remoteAddress === remoteAddress;
+        if (isMatch) answerRequest(request.id, false);
+      }
     },
     listRequests: () => [...entries.values()].map(({ request }) => request),
   };
