@@ -9,7 +9,6 @@ import { ServicesContext } from '@/src/runtime/appContext';
 import { type Settings, SETTINGS_STORAGE_KEY } from '@/src/settings/settingsStore';
 import { DEFAULT_DATABASE_FILE_NAME } from '@/src/storage/openStorage';
 
-import { createTestUuid } from './factories';
 import {
   createFakeAppLifecycle,
   createFakeNetworkMonitor,
@@ -17,7 +16,7 @@ import {
 } from './fakeDevice';
 import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeSyncFolder } from './fakeSyncFolder';
-import { createTestDatabases } from './openTestDatabase';
+import { createStorageServices } from './storageFixture';
 import { WINDOW_SIZES, type WindowSizeName } from './windowSizes';
 
 // Loading the routes here keeps a cold Babel cache out of the first test's timeout.
@@ -25,16 +24,11 @@ export const routeContext = getMockContext('./app');
 routeContext.keys().forEach(routeContext);
 
 export function createTestServices() {
-  const databases = createTestDatabases();
   return {
-    databases,
-    openDatabase: databases.openDatabase,
-    keyValueStorage: createMemoryStorage(),
-    createUuid: createTestUuid,
+    ...createStorageServices(),
     transports: { wifiBridge: createFakeTransport('wifiBridge'), usb: createFakeTransport('usb') },
     syncDirectory: createFakeSyncFolder(),
     fileExchange: createFakeFileExchange(),
-    appLifecycle: createFakeAppLifecycle(),
     networkMonitor: createFakeNetworkMonitor(),
     openSystemSettings: jest.fn(async () => {}),
   };
