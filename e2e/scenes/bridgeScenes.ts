@@ -90,6 +90,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'bridge-not-advertised',
+    async show({ page }) {
+      const bridge = await startSceneBridge(page);
+      // A bridge on loopback does not advertise, so the window gets a scripted state.
+      const network = {
+        addresses: ['192.0.2.24'],
+        port: 21950,
+        isLoopbackOnly: false,
+        hasAdvertisingFailed: true,
+      };
+      await page.routeWebSocket(/./, (socket) =>
+        socket.send(JSON.stringify({ ...bridge.getState(), network })),
+      );
+      await openWindow(page, bridge, 'may not find this computer');
+    },
+  },
+  {
     name: 'bridge-remove-device',
     async show({ page }) {
       await openWindow(page, await startSceneBridge(page), 'Stage iPad');

@@ -17,6 +17,12 @@ import { type MdnsNetwork, startMdnsNetwork } from './mdnsNetwork';
 const RESOLVED_LINE = /^=;lan0;IPv4;.*;(?<address>[\d.]+);(?<port>\d+);(?<txt>.*)$/;
 const REMOVED_LINE = /^-;lan0;IPv4;/;
 
+const HOLD_MDNS_PORT_SCRIPT = `
+  require('node:dgram').createSocket('udp4').bind(5353, () => console.log('bound'));`;
+const PRINT_WINDOW_STATE_SCRIPT = `
+  const { WebSocket } = require('ws');
+  new WebSocket(process.argv[1]).on('message', (state) => console.log(String(state)));`;
+
 let network: MdnsNetwork;
 let configDirectory: string;
 
@@ -38,6 +44,10 @@ async function startBridge(...args: string[]): Promise<TestProcess> {
   ]);
   await bridge.waitForLine(/running on port/);
   return bridge;
+}
+
+function startNodeScript(script: string, ...args: string[]): TestProcess {
+  return network.computer.startProcess([process.execPath, '--eval', script, ...args]);
 }
 
 function startBrowser(): TestProcess {
@@ -82,6 +92,15 @@ test('quitting withdraws the advertisement', async () => {
   await bridge.kill('SIGINT');
 
   assert.ok(await browser.waitForLine(REMOVED_LINE));
+});
+
+test('the window is told when another program holds the mDNS port', async () => {
+  await startNodeScript(HOLD_MDNS_PORT_SCRIPT).waitForLine(/^bound$/);
+  const [windowUrl] = await (await startBridge()).waitForLine(/http:\S+/);
+
+  const windowClient = startNodeScript(PRINT_WINDOW_STATE_SCRIPT, windowUrl);
+
+  assert.ok(await windowClient.waitForLine(/"hasAdvertisingFailed":true/));
 });
 
 test('a bridge on loopback opens no mDNS socket', async () => {

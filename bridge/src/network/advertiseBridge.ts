@@ -1,8 +1,13 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+
 import { getResponder } from '@homebridge/ciao';
 
 import { PROTOCOL_VERSION, SERVICE_TYPE } from '@/protocol/constants';
 
 import { ALL_INTERFACES_HOST } from './addresses';
+
+const MDNS_PORT = 5353;
 
 interface AdvertisementOptions {
   bridgeId: string;
@@ -15,6 +20,12 @@ interface AdvertisementOptions {
 interface Advertisement {
   /** Tells browsing devices that the bridge has gone. */
   stop: () => Promise<void>;
+}
+
+/** Rejects if another program holds the port exclusively. The library only prints that error. */
+async function checkMdnsPort(): Promise<void> {
+  const socket = createSocket({ type: 'udp4', reuseAddr: true });
+  await once(socket.bind(MDNS_PORT), 'listening').finally(() => socket.close());
 }
 
 /** Advertises the bridge over mDNS. The library follows network changes and name conflicts. */
@@ -32,7 +43,7 @@ export function advertiseBridge(options: AdvertisementOptions): Advertisement {
     disabledIpv6: true,
     restrictedAddresses: host === ALL_INTERFACES_HOST ? undefined : [host],
   });
-  service.advertise().catch(onError);
+  Promise.all([checkMdnsPort(), service.advertise()]).catch(onError);
 
   return { stop: () => responder.shutdown().catch(onError) };
 }
