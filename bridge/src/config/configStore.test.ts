@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -36,6 +36,12 @@ test('the bridge id of the first launch persists', async () => {
   const { bridgeId } = (await openStore()).getConfig();
 
   expect((await openStore()).getConfig().bridgeId).toBe(bridgeId);
+});
+
+test('a version 1 file opens with its id, output and pairings', async () => {
+  await copyFile(path.join(__dirname, '../../../test/fixtures/bridge-config-v1.json'), configPath);
+
+  expect((await openStore()).getConfig()).toEqual(CONFIG);
 });
 
 test('only the owner can read the file, on systems with file modes', async () => {
