@@ -58,15 +58,27 @@ test('holding a cue at the bottom edge scrolls it to the end of 500 cues', async
 });
 
 for (const size of ['tablet', 'phone'] as const) {
-  test(`Return moves through the fields (${size})`, async ({ page }) => {
+  test(`ten cues can be entered with only the keyboard (${size})`, async ({ page }) => {
     await openLibrary(page, createTestProject(), size);
     await page.getByRole('button', { name: 'New cue' }).tap();
-    await expect(page.getByLabel('Title', { exact: true })).toBeFocused();
 
-    for (const label of ['Scene number', 'Tempo', 'Notes']) {
-      await page.keyboard.press('Enter');
-      await expect(page.getByLabel(label, { exact: true })).toBeFocused();
+    for (let number = 1; number <= 10; number++) {
+      const fields = {
+        Title: `Song ${number}`,
+        'Scene number': '',
+        Tempo: '96',
+        Key: 'em',
+        Notes: '',
+      };
+      for (const [label, text] of Object.entries(fields)) {
+        const field = page.getByRole('textbox', { name: label, exact: true });
+        await expect(field).toBeFocused();
+        await field.fill(text);
+        await page.keyboard.press('Enter');
+      }
     }
+
+    await expect(page.getByText('96 BPM · E minor')).toHaveCount(10);
   });
 
   test(`"Save and add another" focuses the title (${size})`, async ({ page }) => {

@@ -116,6 +116,14 @@ export const scenes: Scene[] = [
       await context.page.getByText('Saved “Last Orders”').waitFor();
     },
   },
+  {
+    name: 'cues-key-error',
+    async show(context) {
+      await openLibrary(context, '?new=1');
+      await context.page.getByLabel('Tempo', { exact: true }).press('Enter');
+      await context.page.getByRole('textbox', { name: 'Key', exact: true }).fill('E / C');
+    },
+  },
   createTapScene('cues-discard-dialog', FORM_QUERY, 'Increase Tempo', 'Cancel'),
   {
     name: 'cues-import-preview',

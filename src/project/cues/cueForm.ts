@@ -1,17 +1,21 @@
-import { array, object, type ObjectSchema } from 'yup';
+import { array, object, type ObjectSchema, string } from 'yup';
 
 import { listCueSends, splitCueSends } from '../cueSends';
-import type { MusicalKey } from '../musicalKeys';
+import { formatMusicalKey, type MusicalKey } from '../musicalKeys';
 import { CUE_SCHEMAS, DELAYED_SEND_SCHEMAS } from '../schemas';
 import type { DelayedSend } from '../types';
 import type { CueFields } from './cueEdits';
+import { parseMusicalKey } from './parseMusicalKey';
 import { isWithinSendLimit, SEND_LIMIT_MESSAGE } from './sendList';
+
+export const KEY_FORMAT_MESSAGE = 'Type a key such as Em or Bb, or leave it empty.';
 
 export interface CueFormValues {
   title: string;
   sceneNumber: string;
   tempo: number | null;
-  key: MusicalKey | null;
+  /** Blank, or a key in any spelling. */
+  key: string;
   notes: string;
   sends: DelayedSend[];
 }
@@ -20,7 +24,7 @@ export const EMPTY_CUE_FORM: CueFormValues = {
   title: '',
   sceneNumber: '',
   tempo: null,
-  key: null,
+  key: '',
   notes: '',
   sends: [],
 };
@@ -29,19 +33,27 @@ export const CUE_FORM_SCHEMA: ObjectSchema<CueFormValues> = object({
   title: CUE_SCHEMAS.title,
   sceneNumber: CUE_SCHEMAS.sceneNumber.nonNullable(),
   tempo: CUE_SCHEMAS.tempo,
-  key: CUE_SCHEMAS.key,
+  key: string().defined().test('keyFormat', KEY_FORMAT_MESSAGE, isValidKeyText),
   notes: CUE_SCHEMAS.notes.nonNullable(),
   sends: array(object(DELAYED_SEND_SCHEMAS))
     .defined()
     .test('sendLimit', SEND_LIMIT_MESSAGE, isWithinSendLimit),
 });
 
+export function isValidKeyText(text: string): boolean {
+  return text.trim() === '' || parseMusicalKey(text) !== null;
+}
+
+export function formatKeyText(key: MusicalKey | null): string {
+  return key ? formatMusicalKey(key) : '';
+}
+
 export function getCueFormValues(cue: CueFields): CueFormValues {
   return {
     title: cue.title,
     sceneNumber: cue.sceneNumber ?? '',
     tempo: cue.tempo,
-    key: cue.key,
+    key: formatKeyText(cue.key),
     notes: cue.notes ?? '',
     sends: listCueSends(cue),
   };
@@ -52,7 +64,7 @@ export function getCueFields(values: CueFormValues): CueFields {
     title: values.title.trim(),
     sceneNumber: values.sceneNumber.trim() || null,
     tempo: values.tempo,
-    key: values.key,
+    key: parseMusicalKey(values.key),
     notes: values.notes.trim() || null,
     ...splitCueSends(values.sends),
   };

@@ -1,37 +1,33 @@
 import { type ReactElement, useRef } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ListSection } from '@/src/components/ListSection';
-import { Text } from '@/src/components/Text';
 import { TextField, type TextFieldHandle } from '@/src/components/TextField';
 import { TextFieldRow } from '@/src/components/TextFieldRow';
 import type { CueFormValues } from '@/src/project/cues/cueForm';
-import {
-  MAX_CUE_TITLE_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_SCENE_NUMBER_LENGTH,
-} from '@/src/project/limits';
+import { MAX_CUE_TITLE_LENGTH, MAX_SCENE_NUMBER_LENGTH } from '@/src/project/limits';
 
+import { FieldError } from './FieldError';
 import { KeyRow } from './KeyRow';
+import { NotesSection } from './NotesSection';
 import { TempoRow } from './TempoRow';
 
 interface CueDetailFieldsProps {
   control: Control<CueFormValues>;
-  /** Focuses the title on mount. */
-  autoFocus: boolean;
-  /** A change discards the text that is still being typed into the tempo. */
-  loadCount: number;
+  isNewCue: boolean;
+  onSaveAndAddAnother: () => void;
 }
 
-/** Return moves from the title to the scene number, the tempo and the notes. */
+/** Return moves through the fields, and from the blank notes of a new cue on to the next cue. */
 export function CueDetailFields({
   control,
-  autoFocus,
-  loadCount,
+  isNewCue,
+  onSaveAndAddAnother,
 }: CueDetailFieldsProps): ReactElement {
   const sceneRef = useRef<TextFieldHandle>(null);
   const tempoRef = useRef<TextFieldHandle>(null);
+  const keyRef = useRef<TextFieldHandle>(null);
   const notesRef = useRef<TextFieldHandle>(null);
 
   return (
@@ -39,7 +35,7 @@ export function CueDetailFields({
       <ListSection>
         <TitleField
           control={control}
-          autoFocus={autoFocus}
+          autoFocus={isNewCue}
           onSubmit={() => sceneRef.current?.focus()}
         />
         <Controller
@@ -60,37 +56,21 @@ export function CueDetailFields({
             />
           )}
         />
-        <TempoRow
-          key={loadCount}
-          ref={tempoRef}
-          control={control}
-          onSubmit={() => notesRef.current?.focus()}
-        />
-        <KeyRow control={control} />
+        <TempoRow ref={tempoRef} control={control} onSubmit={() => keyRef.current?.focus()} />
+        <KeyRow ref={keyRef} control={control} onSubmit={() => notesRef.current?.focus()} />
       </ListSection>
-      <ListSection title="Notes">
-        <Controller
-          control={control}
-          name="notes"
-          render={({ field }) => (
-            <TextField
-              ref={notesRef}
-              label="Notes"
-              placeholder="What you need to remember on stage"
-              value={field.value}
-              onChangeText={field.onChange}
-              maxLength={MAX_NOTES_LENGTH}
-              multiline
-              style={styles.notes}
-            />
-          )}
-        />
-      </ListSection>
+      <NotesSection
+        ref={notesRef}
+        control={control}
+        onSubmit={isNewCue ? onSaveAndAddAnother : null}
+      />
     </>
   );
 }
 
-interface TitleFieldProps extends Pick<CueDetailFieldsProps, 'control' | 'autoFocus'> {
+interface TitleFieldProps {
+  control: Control<CueFormValues>;
+  autoFocus: boolean;
   onSubmit: () => void;
 }
 
@@ -100,7 +80,7 @@ function TitleField({ control, autoFocus, onSubmit }: TitleFieldProps): ReactEle
       control={control}
       name="title"
       render={({ field, fieldState: { error } }) => (
-        <View style={styles.titleRow}>
+        <>
           <TextField
             ref={field.ref}
             label="Title"
@@ -117,26 +97,13 @@ function TitleField({ control, autoFocus, onSubmit }: TitleFieldProps): ReactEle
             onSubmitEditing={onSubmit}
             style={styles.title}
           />
-          {error && (
-            <Text role="alert" variant="subhead" color="danger" style={styles.titleError}>
-              {error.message}
-            </Text>
-          )}
-        </View>
+          {error?.message !== undefined && <FieldError message={error.message} />}
+        </>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { paddingHorizontal: 16 },
-  title: { minHeight: 56 },
-  titleError: { marginTop: -6, paddingBottom: 10 },
-  notes: {
-    minHeight: 124,
-    maxHeight: 240,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    textAlignVertical: 'top',
-  },
+  title: { minHeight: 56, marginHorizontal: 16 },
 });

@@ -124,6 +124,59 @@ describe('fields', () => {
   });
 });
 
+describe('keyboard entry', () => {
+  async function typeKey(text: string) {
+    fireEvent(screen.getByLabelText('Tempo'), 'submitEditing');
+    await typeText('Key', text);
+  }
+
+  test('a key that is still being typed is saved', async () => {
+    await renderOpenerForm();
+    await typeKey('gb');
+
+    await pressElement('button', 'Save');
+
+    expect(screen.getByText('120 BPM · F♯ major')).toBeOnTheScreen();
+  });
+
+  test('text that is not a key blocks saving', async () => {
+    await renderCueLibrary([], { query: '?new=1' });
+    await typeText('Title', 'Opener');
+    await typeKey('E / C');
+
+    await pressElement('button', 'Save');
+
+    expect(listCueTitles()).toEqual([]);
+  });
+
+  test('Return in the blank notes of a new cue saves it', async () => {
+    await renderCueLibrary([], { query: '?new=1' });
+    await typeText('Title', 'Opener');
+
+    await typeText('Notes', '\n');
+
+    expect(listCueTitles()).toEqual(['Opener']);
+  });
+
+  test('Return after typed notes does not save', async () => {
+    await renderCueLibrary([], { query: '?new=1' });
+    await typeText('Title', 'Opener');
+    await typeText('Notes', 'Count in');
+
+    await typeText('Notes', 'Count in\n');
+
+    expect(listCueTitles()).toEqual([]);
+  });
+
+  test('Return in the blank notes of an existing cue keeps its form open', async () => {
+    await renderOpenerForm();
+
+    await typeText('Notes', '\n');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Opener');
+  });
+});
+
 describe('unsaved changes', () => {
   test.each([
     ['Cancel', 'tablet'],

@@ -49,8 +49,8 @@ export function CueFormPanel({ editor }: { editor: CueEditor }): ReactElement {
       >
         <CueDetailFields
           control={editor.control}
-          autoFocus={editor.cue === null}
-          loadCount={editor.loadCount}
+          isNewCue={editor.cue === null}
+          onSaveAndAddAnother={editor.saveAndAddAnother}
         />
         <SendListSection control={editor.control} />
       </FormScrollView>

@@ -1,6 +1,5 @@
 import { type ReactElement, type Ref, useRef } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { ListRow } from '@/src/components/ListRow';
@@ -24,8 +23,6 @@ export function TempoRow({ ref, control, onSubmit }: TempoRowProps): ReactElemen
   const tapTimesRef = useRef<number[]>([]);
 
   function handleTap(): void {
-    // A focused stepper shows its typed text, not the tapped tempo.
-    Keyboard.dismiss();
     tapTimesRef.current = appendTapTime(tapTimesRef.current, performance.now());
     const tappedTempo = getTappedTempo(tapTimesRef.current);
     if (tappedTempo !== null) field.onChange(tappedTempo);

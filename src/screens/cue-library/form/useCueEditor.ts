@@ -7,8 +7,10 @@ import {
   CUE_FORM_SCHEMA,
   type CueFormValues,
   EMPTY_CUE_FORM,
+  formatKeyText,
   getCueFields,
   getCueFormValues,
+  KEY_FORMAT_MESSAGE,
 } from '@/src/project/cues/cueForm';
 import { SEND_LIMIT_MESSAGE } from '@/src/project/cues/sendList';
 import type { Cue } from '@/src/project/types';
@@ -31,8 +33,6 @@ export interface CueEditor {
   /** Null for a new cue. If the cue is deleted, its unsaved changes become a new cue. */
   cue: Cue | null;
   savedTitle: string | undefined;
-  /** Increases each time the form is given another cue. */
-  loadCount: number;
   discardPrompt: DiscardPrompt | null;
   /** Null opens the form for a new cue. */
   openForm: (cue: Cue | null) => void;
@@ -49,7 +49,6 @@ export function useCueEditor(
   const applyEdit = useApplyEdit();
   const showNotice = useNoticeStore((state) => state.showNotice);
   const [target, setTarget] = useState(initialTarget);
-  const [loadCount, setLoadCount] = useState(0);
   const cue = useProjectStore(
     ({ content }) => content.cues.find(({ id }) => id === target?.cueId) ?? null,
   );
@@ -71,7 +70,6 @@ export function useCueEditor(
       reset(values, { keepFieldsRef: true });
       if (nextTarget?.cueId === null) setFocus('title');
       setTarget(nextTarget);
-      setLoadCount((count) => count + 1);
     },
     [reset, setFocus],
   );
@@ -91,8 +89,9 @@ export function useCueEditor(
     return !isDirty || applyEdit((content) => updateCue(content, cue.id, fields));
   }
 
-  function reportErrors({ sends }: FieldErrors<CueFormValues>): void {
-    // The form focuses a blank title, but the send list can be scrolled out of view.
+  function reportErrors({ key, sends }: FieldErrors<CueFormValues>): void {
+    // The form focuses a blank title, but the other fields can be scrolled out of view.
+    if (key) showNotice(KEY_FORMAT_MESSAGE, 'warning');
     if (sends) showNotice(SEND_LIMIT_MESSAGE, 'warning');
     playWarningHaptic();
   }
@@ -111,14 +110,16 @@ export function useCueEditor(
     isOpen: target !== null && (target.cueId === null || cue !== null || isDirty),
     cue,
     savedTitle: target?.savedTitle,
-    loadCount,
     discardPrompt,
     openForm,
     cancelForm: () => runGuarded(() => loadForm(null)),
     saveAndClose: () => submitForm(() => loadForm(null)),
     saveAndAddAnother: () =>
       submitForm(({ title, key }) =>
-        loadForm({ cueId: null, savedTitle: title }, { ...EMPTY_CUE_FORM, key }),
+        loadForm(
+          { cueId: null, savedTitle: title },
+          { ...EMPTY_CUE_FORM, key: formatKeyText(key) },
+        ),
       ),
   };
 }
