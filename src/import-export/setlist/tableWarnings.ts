@@ -23,8 +23,8 @@ export function listFirstRowWarnings({
   headerRow,
   bodyRows,
 }: SetlistTable): string[] {
-  if (headerRow || preambleRows.length > 0 || !isFirstRowAmbiguous(bodyRows)) return [];
   const [row] = bodyRows;
+  if (!row || headerRow || preambleRows.length > 0 || !isFirstRowAmbiguous(bodyRows)) return [];
   const title = quoteValue(row.cells.join(''));
   const advice = `To leave it out, turn on “Row ${row.rowNumber} is a header”.`;
   return [formatRowWarning(row, `${title} could be the name of the list. ${advice}`)];
@@ -32,13 +32,13 @@ export function listFirstRowWarnings({
 
 /** True for a single cell above an empty row, above a wider row or above item 1. */
 function isFirstRowAmbiguous([firstRow, secondRow, thirdRow]: readonly SetlistRow[]): boolean {
-  if (!thirdRow) return false;
-  const [title, ...laterCells] = listFilledCells(firstRow);
+  if (!firstRow || !secondRow || !thirdRow) return false;
+  const [title = '', ...laterCells] = listFilledCells(firstRow);
   if (laterCells.length > 0 || isHeading(title) || FIRST_ITEM_NUMBER.test(title)) return false;
   const secondCells = listFilledCells(secondRow);
   const isSetApart =
     secondRow.rowNumber - firstRow.rowNumber > thirdRow.rowNumber - secondRow.rowNumber;
-  return isSetApart || secondCells.length > 1 || FIRST_ITEM_NUMBER.test(secondCells[0]);
+  return isSetApart || secondCells.length > 1 || FIRST_ITEM_NUMBER.test(secondCells.join(''));
 }
 
 /** Warns about the ignored columns whose absence changes what the list means. */

@@ -90,3 +90,11 @@ test('closing with a pasted list asks first', async () => {
 
   expect(screen.getByText('Discard this list?')).toBeOnTheScreen();
 });
+
+test('a tap outside the preview of a file asks first', async () => {
+  await chooseFile('Opener');
+
+  await pressElement('button', 'Dismiss');
+
+  expect(screen.getByText('Discard this list?')).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ export function ImportSheet({ onAddCues, onClose }: ImportSheetProps): ReactElem
   }
 
   function requestClose(): void {
-    if (pastedText.trim() === '') onClose();
+    if (pastedText.trim() === '' && !preview) onClose();
     else setIsConfirmingClose(true);
   }
 
