@@ -55,7 +55,7 @@ export function DragHandle({ cue, isEnabled, controller, onMove }: DragHandlePro
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={`Position of ${cue.title}`}
         aria-disabled={!isEnabled}
         aria-valuemin={1}
