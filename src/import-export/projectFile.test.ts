@@ -79,7 +79,6 @@ describe('parseProjectFile', () => {
         'controls.2.latched': true,
       }),
     ],
-    ['a UTC offset', editFixture({ 'project.updatedAt': '2026-01-01T17:30:00+05:30' })],
     ['gaps between positions', editFixture({ 'cues.0.position': 1, 'cues.1.position': 5 })],
     ['the order of cues', editFixture({ cues: JSON.parse(VERSION_1_TEXT).cues.reverse() })],
     ['a missing nullable field', editFixture({ 'cues.1.notes': undefined })],
@@ -116,8 +115,54 @@ describe('parseProjectFile', () => {
     expect(() => parseProjectFile(text)).not.toThrow();
   });
 
-  test.each(['C# major', 'D♭ major'])('stores the key %s as Db major', (key) => {
+  test.each(['C# major', 'D♭ major', 'Db', 'c♯ maj'])('stores the key %s as Db major', (key) => {
     expect(parseProjectFile(editFixture({ 'cues.0.key': key })).cues[0]?.key).toBe('Db major');
+  });
+
+  test.each([
+    ['2026-03-04T17:30:00+05:30', '2026-03-04T12:00:00.000Z'],
+    ['2026-03-04T14:00:00+02', '2026-03-04T12:00:00.000Z'],
+    ['2026-03-04T12:00Z', '2026-03-04T12:00:00.000Z'],
+    ['2026-03-04 12:00:00.250000+00:00', '2026-03-04T12:00:00.250Z'],
+    ['20260304T120000Z', '2026-03-04T12:00:00.000Z'],
+    ['2026-03-04T12:00:00', new Date(2026, 2, 4, 12).toISOString()],
+    ['2026-03-04', new Date(2026, 2, 4).toISOString()],
+  ])('stores the time %s in UTC', (updatedAt, expectedTime) => {
+    const text = editFixture({ 'project.updatedAt': updatedAt });
+
+    expect(parseProjectFile(text).project.updatedAt).toBe(expectedTime);
+  });
+
+  test('reads back the export of a time that falls after the year 9999 in UTC', () => {
+    const content = parseProjectFile(
+      editFixture({ 'project.createdAt': '9999-12-31T23:00:00-05:00' }),
+    );
+
+    expect(parseProjectFile(serializeProjectFile(content))).toEqual(content);
+  });
+
+  test.each([
+    ['#f80', '#f80'],
+    ['#f808', '#f80'],
+    ['#FF880080', '#FF8800'],
+    ['FF8800', '#FF8800'],
+  ])('stores the colour %s as %s', (color, expectedColor) => {
+    const text = editFixture({ 'controls.0.color': color });
+
+    expect(parseProjectFile(text).controls[0]?.color).toBe(expectedColor);
+  });
+
+  test('accepts a control that has the same id as a cue', () => {
+    const text = editFixture({ 'cues.1.id': '1', 'controls.0.id': '1' });
+
+    expect(() => parseProjectFile(text)).not.toThrow();
+  });
+
+  test('quotes a title of 40 code points in full', () => {
+    const title = '🎹'.repeat(40);
+    const text = editFixture({ 'cues.0.title': title, 'cues.0.tempo': 0 });
+
+    expect(() => parseProjectFile(text)).toThrow(`Cue 1 “${title}”:`);
   });
 
   test.each([
@@ -141,6 +186,7 @@ describe('parseProjectFile', () => {
     ['project.name', '  ', 'The project: name must be text of 1 to 80 characters, but it is blank.'],
     ['project.gridCols', 13, 'The project: gridCols must be a whole number from 4 to 12'],
     ['project.updatedAt', '2026-13-45T12:00:00Z', 'The project: updatedAt must be a date and time'],
+    ['project.updatedAt', '2026-02-30T12:00:00Z', 'The project: updatedAt must be a date and time'],
     ['cues.1', null, 'Cue 2 must be a set of fields, but it is null.'],
     ['cues.0.tempo', 301, 'Cue 1 “Opener”: tempo must be a number from 20 to 300, but it is 301.'],
     ['cues.0.key', 'H minor', 'Cue 1 “Opener”: key must be a key such as E minor'],
@@ -155,6 +201,7 @@ describe('parseProjectFile', () => {
     ['controls.0.number', 20.5, 'Control 1 “Piano”: number must be a whole number'],
     ['controls.0.msgType', undefined, 'Control 1 “Piano”: msgType must be one of cc, note, but it is missing.'],
     ['controls.0.color', 'blue', 'Control 1 “Piano”: color must be a hex colour'],
+    ['controls.0.color', '#12345', 'Control 1 “Piano”: color must be a hex colour'],
     ['controls.1.sendOnRelease', 'false', 'Control 2 “Play”: sendOnRelease must be true or false'],
     ['controls.1.id', '00000000-0000-4000-8000-000000000003', 'Control 2 “Play” has a duplicate id'],
     ['controls.2.cueId', 'other', 'Control 3 “Sustain” belongs to a cue that isn’t in the file.'],

@@ -7,6 +7,7 @@ test.each([
   ['100% Set #2', '100 Set 2.cuelight.json'],
   ['../../Tour', 'Tour.cuelight.json'],
   ['Act 1\nAct 2...', 'Act 1 Act 2.cuelight.json'],
+  ['Tour\udc00Live\ud83c', 'Tour Live.cuelight.json'],
   ['Aux', 'Aux show.cuelight.json'],
   ['???', 'Show.cuelight.json'],
 ])('getProjectFileName(%j) is %j', (projectName, expectedFileName) => {

@@ -1,15 +1,15 @@
 // Checks the rules that involve more than one row.
-import type { Cue, ProjectContent } from '@/src/project/types';
+import type { Control, Cue, ProjectContent } from '@/src/project/types';
 
 import { ImportError } from './ImportError';
 import { describeRow } from './projectRows';
 
 /** Throws an `ImportError` for the first repeated id or reference to something outside the file. */
 export function checkReferences({ project, cues, controls }: ProjectContent): void {
-  const usedIds = new Set([project.id]);
-  const cueIds = new Set(cues.map(({ id }) => id));
+  const cueIds = new Set<string>();
+  const controlIds = new Set<string>();
 
-  function checkRow(row: { id: string; projectId: string }, subject: string): void {
+  function checkRow(row: Cue | Control, usedIds: Set<string>, subject: string): void {
     if (usedIds.has(row.id)) {
       throw new ImportError(`${subject} has a duplicate id: another item in the file uses it.`);
     }
@@ -19,10 +19,10 @@ export function checkReferences({ project, cues, controls }: ProjectContent): vo
     usedIds.add(row.id);
   }
 
-  cues.forEach((cue, index) => checkRow(cue, describeRow('Cue', index, cue.title)));
+  cues.forEach((cue, index) => checkRow(cue, cueIds, describeRow('Cue', index, cue.title)));
   controls.forEach((control, index) => {
     const subject = describeRow('Control', index, control.label);
-    checkRow(control, subject);
+    checkRow(control, controlIds, subject);
     if (control.cueId !== null && !cueIds.has(control.cueId)) {
       throw new ImportError(`${subject} belongs to a cue that isn’t in the file.`);
     }

@@ -1,4 +1,6 @@
 // Checks the types and ranges of one project, cue or control at a time.
+import { parseISO } from 'date-fns/parseISO';
+
 import { parseMusicalKey } from '@/src/project/cues/parseMusicalKey';
 import { CONTROL_DEFAULTS, CUE_DEFAULTS, PROJECT_DEFAULTS } from '@/src/project/defaults';
 import { MAX_DELAYED_SEND_COUNT } from '@/src/project/limits';
@@ -10,21 +12,22 @@ import {
   PROJECT_SCHEMAS,
 } from '@/src/project/schemas';
 import type { Control, Cue, CueSend, DelayedSend, Project } from '@/src/project/types';
-import { truncateCodePoints } from '@/src/utils/text';
+import { countCodePoints, truncateCodePoints } from '@/src/utils/text';
 
 import { createRowParser, createValueError, isJsonObject, type JsonObject } from './rowParser';
 
 type CueFields = Omit<Cue, 'programSend' | 'delayedSends'>;
 
 const MAX_QUOTED_NAME_LENGTH = 40;
-const FULL_KEY_NAME_PATTERN = /^[A-G][#♯b♭]? (major|minor)$/i;
+/** Captures the colour digits of "#RGBA", and of "#RRGGBBAA" with or without "#" and "AA". */
+const HEX_COLOR_PATTERN = /^#([\da-f]{3})[\da-f]$|^#?([\da-f]{6})(?:[\da-f]{2})?$/i;
 const CUE_SEND_DEFAULTS = { bankMsb: null, bankLsb: null };
 
 /** Names a row by its number in the file and, if it has one, its name: "Cue 3 “Opener”". */
 export function describeRow(noun: 'Cue' | 'Control', index: number, name: unknown): string {
   const subject = `${noun} ${index + 1}`;
   if (typeof name !== 'string' || name.trim() === '') return subject;
-  if (name.length <= MAX_QUOTED_NAME_LENGTH) return `${subject} “${name}”`;
+  if (countCodePoints(name) <= MAX_QUOTED_NAME_LENGTH) return `${subject} “${name}”`;
   return `${subject} “${truncateCodePoints(name, MAX_QUOTED_NAME_LENGTH)}…”`;
 }
 
@@ -38,18 +41,24 @@ function fillProgramChangeValue(send: unknown): unknown {
   return { ...send, value: send.value ?? 0 };
 }
 
-/** "C# major" and "D♭ major" both name the key that is stored as "Db major". */
+/** "C# major" and "D♭" both name the key that is stored as "Db major". */
 function normalizeKeySpelling(cue: unknown): unknown {
   if (!isJsonObject(cue) || typeof cue.key !== 'string') return cue;
-  return FULL_KEY_NAME_PATTERN.test(cue.key) ? { ...cue, key: parseMusicalKey(cue.key) } : cue;
+  return { ...cue, key: parseMusicalKey(cue.key) ?? cue.key };
+}
+
+/** Adds a missing "#" and drops the alpha digits, since controls are always opaque. */
+function normalizeColor(control: unknown): unknown {
+  if (!isJsonObject(control) || typeof control.color !== 'string') return control;
+  return { ...control, color: control.color.replace(HEX_COLOR_PATTERN, '#$1$2') };
 }
 
 export function parseProjectRow(input: unknown): Project {
   const project = createRowParser<Project>(PROJECT_SCHEMAS, PROJECT_DEFAULTS)(input, 'The project');
   return {
     ...project,
-    createdAt: new Date(project.createdAt).toISOString(),
-    updatedAt: new Date(project.updatedAt).toISOString(),
+    createdAt: parseISO(project.createdAt).toISOString(),
+    updatedAt: parseISO(project.updatedAt).toISOString(),
   };
 }
 
@@ -83,5 +92,5 @@ export function createControlParser(): (input: unknown, index: number) => Contro
   const defaults = { ...CONTROL_DEFAULTS, msgType: undefined };
   const parseFields = createRowParser<Control>(CONTROL_SCHEMAS, defaults);
   return (input, index) =>
-    parseFields(input, describeRow('Control', index, getFields(input).label));
+    parseFields(normalizeColor(input), describeRow('Control', index, getFields(input).label));
 }

@@ -1,5 +1,7 @@
 // The rule for each field of a project. Forms show a rule's message; import and sync quote its
 // `requirement`. Every rule is strict: "3" is not a channel.
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { boolean, number, type NumberSchema, type Schema, string, type StringSchema } from 'yup';
 
 import type { NumberRange } from '@/src/utils/numberRange';
@@ -73,8 +75,7 @@ const flagSchema = boolean().strict().defined().meta({ requirement: 'true or fal
 const timestampSchema = string()
   .strict()
   .defined()
-  .datetime({ allowOffset: true })
-  .test((text) => !Number.isNaN(Date.parse(text)))
+  .test((text) => isValid(parseISO(text)))
   .meta({ requirement: 'a date and time such as 2026-01-31T19:30:00Z' });
 
 export const PROJECT_SCHEMAS = {
