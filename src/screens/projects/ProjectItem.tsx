@@ -51,6 +51,7 @@ export function ProjectItem({
       </Touchable>
       {/* The key closes an open menu if the list recycles this item for another project. */}
       <View key={project.id} style={styles.menu}>
+        {isCard && <View style={cardStyles.thumbnailSpacer} />}
         <MenuButton
           label={`Actions for ${project.name}`}
           variant="plain"
@@ -80,6 +81,13 @@ const cardStyles = StyleSheet.create({
   item: { marginHorizontal: 10, marginTop: 8, marginBottom: 20 },
   touchTarget: { gap: 10 },
   texts: { paddingLeft: 4, paddingRight: MIN_TOUCH_SIZE, gap: 2 },
-  // A percentage margin refers to the card's width, so this one equals the thumbnail's height.
-  menu: { position: 'absolute', right: 0, top: 0, marginTop: `${100 / THUMBNAIL_ASPECT_RATIO}%` },
+  menu: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  thumbnailSpacer: { width: '100%', aspectRatio: THUMBNAIL_ASPECT_RATIO, pointerEvents: 'none' },
 });
