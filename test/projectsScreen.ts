@@ -1,11 +1,20 @@
 // Drives the Shows screen in screen tests.
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestFile, type FakeFileExchange } from './fakeFileExchange';
 import { advanceTime } from './renderApp';
 
 export async function pressElement(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function pressButtonTwice(name: string | RegExp): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await advanceTime(0);
 }
 

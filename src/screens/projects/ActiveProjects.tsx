@@ -19,7 +19,7 @@ export function ActiveProjects({ projects, actions, onOpen }: ActiveProjectsProp
   const [overlay, setOverlay] = useState<{ kind: ProjectOverlayKind; id: string } | null>(null);
   const overlayProject = projects.find(({ id }) => id === overlay?.id);
 
-  function getMenuItems({ id }: ProjectSummary): MenuItem[] {
+  function getMenuItems({ id, syncEnabled }: ProjectSummary): MenuItem[] {
     return [
       {
         label: 'Rename',
@@ -29,7 +29,7 @@ export function ActiveProjects({ projects, actions, onOpen }: ActiveProjectsProp
       {
         label: 'Duplicate',
         icon: 'content-duplicate',
-        onPress: () => actions.duplicateProject(id),
+        onPress: () => actions.duplicateProject(id, syncEnabled),
       },
       { label: 'Export', icon: 'export-variant', onPress: () => actions.exportProject(id) },
       {

@@ -23,7 +23,7 @@ export interface ProjectActions {
   createSample: () => void;
   importProject: () => void;
   renameProject: (projectId: string, name: string, onRenamed: () => void) => void;
-  duplicateProject: (projectId: string) => void;
+  duplicateProject: (projectId: string, syncEnabled: boolean) => void;
   exportProject: (projectId: string) => void;
   deleteProject: (projectId: string) => void;
 }
@@ -81,13 +81,15 @@ export function useProjectActions(
       });
     },
 
-    duplicateProject(projectId) {
+    duplicateProject(projectId, syncEnabled) {
       runTask('Couldn’t duplicate the project', async (showProgress) => {
         const onProgress = (fraction: number): void => showProgress('Duplicating…', fraction);
         onProgress(0);
         const content = await projectRepository.readProject(projectId);
         const copy = duplicateProjectContent(content, createUuid);
         await projectRepository.insertProject(copy, { onProgress });
+        // A show that the user keeps off their cloud drive must not reach it as a copy.
+        if (!syncEnabled) await projectRepository.setSyncEnabled(copy.project.id, false);
         showNotice(`Added “${copy.project.name}”`);
       });
     },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { EditRefusedError } from '@/src/project/EditRefusedError';
 import { changeProjectSettings, type ProjectSettings } from '@/src/project/projectSettings';
@@ -29,8 +30,12 @@ export function useProjectSettings(project: ProjectSummary): ProjectSettingsForm
   function revertChanges(error: unknown): void {
     setOptimisticValues({});
     playWarningHaptic();
-    if (error instanceof EditRefusedError) setGridRefusal(error.message);
-    else showNotice('This setting couldn’t be saved. Free some storage and try again.', 'warning');
+    if (error instanceof EditRefusedError) {
+      setGridRefusal(error.message);
+      AccessibilityInfo.announceForAccessibility(error.message);
+    } else {
+      showNotice('This setting couldn’t be saved. Free some storage and try again.', 'warning');
+    }
   }
 
   return {
