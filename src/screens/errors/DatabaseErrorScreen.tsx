@@ -58,7 +58,7 @@ export function DatabaseErrorScreen({
       {isConfirming && (
         <Dialog
           title="Start a new library?"
-          message="Cuelight will open with no shows. The old file stays on this device but is no longer used. You can bring shows back from exports or cloud sync."
+          message="Cuelight will open with no shows, and can’t switch back to the old library, even after an update. The old file stays on this device, but only exported or synced shows can be brought back."
           actions={[
             { label: 'Cancel', onPress: () => setIsConfirming(false) },
             { label: 'Start new', kind: 'destructive', onPress: createNewDatabase },

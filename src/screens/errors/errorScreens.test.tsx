@@ -44,6 +44,12 @@ describe('a database from a newer version', () => {
     expect(screen.getByRole('heading', { name: 'Update Cuelight' })).toBeOnTheScreen();
   });
 
+  test('warns that there is no way back from a new database', async () => {
+    await pressElement('button', 'Start a new library');
+
+    expect(screen.getByText(/can’t switch back to the old library/)).toBeOnTheScreen();
+  });
+
   test('can be left for a new database after a confirmation', async () => {
     await pressElement('button', 'Start a new library');
     await pressElement('button', 'Start new');
