@@ -92,12 +92,13 @@ test('openDestination keeps a port that is still open', async () => {
   expect(nativeModule.closePort).not.toHaveBeenCalled();
 });
 
-test('openDestination opens the new handle after a replug', async () => {
+test('openDestination opens the new handle at once after a replug', async () => {
   const { nativeModule, usbMidi } = createFixture();
   await usbMidi.openDestination(FIRST_ID);
   nativeModule.listPorts.mockResolvedValue([createAndroidMidiPort({ handle: '7:0' })]);
 
-  await Promise.all([usbMidi.openDestination(FIRST_ID), jest.runAllTimersAsync()]);
+  void usbMidi.openDestination(FIRST_ID);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(nativeModule.openPort).toHaveBeenLastCalledWith('7:0');
 });

@@ -9,13 +9,14 @@ const CLOSE_DELAY_MS = 250;
 
 export function createNativeUsbMidi(nativeModule: UsbMidiModule): UsbMidi {
   let openHandle: string | null = null;
-  let pendingClose = Promise.resolve();
+  const pendingClosesByHandle = new Map<string, Promise<void>>();
 
   function closeDestination(): void {
     const handle = openHandle;
     if (handle === null) return;
     openHandle = null;
-    pendingClose = waitForTimeout(CLOSE_DELAY_MS).then(() => nativeModule.closePort(handle));
+    const pendingClose = waitForTimeout(CLOSE_DELAY_MS).then(() => nativeModule.closePort(handle));
+    pendingClosesByHandle.set(handle, pendingClose);
   }
 
   async function openDestination(id: string): Promise<void> {
@@ -26,7 +27,7 @@ export function createNativeUsbMidi(nativeModule: UsbMidiModule): UsbMidi {
 
     closeDestination();
     if (!port) throw new Error(`No USB destination has id ${id}`);
-    await pendingClose;
+    await pendingClosesByHandle.get(port.handle);
     await nativeModule.openPort(port.handle);
     openHandle = port.handle;
   }
