@@ -16,6 +16,8 @@ import type { AppStorage } from './types';
 
 export const DEFAULT_DATABASE_FILE_NAME = 'cuelight.db';
 const FILE_NUMBER_STORAGE_KEY = 'databaseFileNumber';
+/** Holds the largest project, whose random ids would thrash the default 2 MiB during an import. */
+const PAGE_CACHE_KIB = 32 * 1024;
 
 type StorageServices = Pick<
   Services,
@@ -83,6 +85,7 @@ async function openCurrentDatabase(services: StorageServices): Promise<Database>
   try {
     // Reading must work on a full disk: no temporary files, and no WAL, which creates files on open.
     await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY');
+    await database.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await migrateDatabase(database);
     // Damage that breaks the project list must fail here, where the app can offer a new database.
     await selectProjectSummaries(database, new Map(), 'true');
