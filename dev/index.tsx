@@ -26,6 +26,9 @@ const services: Services = {
       return () => window.removeEventListener('online', listener);
     },
   },
+  setNativeColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+  },
   openSystemSettings: async () => window.alert('On a device, this opens Cuelight in Settings.'),
 };
 

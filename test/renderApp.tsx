@@ -9,11 +9,7 @@ import { ServicesContext } from '@/src/runtime/appContext';
 import { type Settings, SETTINGS_STORAGE_KEY } from '@/src/settings/settingsStore';
 import { DEFAULT_DATABASE_FILE_NAME } from '@/src/storage/openStorage';
 
-import {
-  createFakeAppLifecycle,
-  createFakeNetworkMonitor,
-  createMemoryStorage,
-} from './fakeDevice';
+import { createFakeNetworkMonitor } from './fakeDevice';
 import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeSyncFolder } from './fakeSyncFolder';
 import { createStorageServices } from './storageFixture';
@@ -30,6 +26,7 @@ export function createTestServices() {
     syncDirectory: createFakeSyncFolder(),
     fileExchange: createFakeFileExchange(),
     networkMonitor: createFakeNetworkMonitor(),
+    setNativeColorScheme: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
   };
 }

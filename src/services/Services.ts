@@ -46,5 +46,7 @@ export interface Services {
   fileExchange: FileExchange;
   appLifecycle: AppLifecycle;
   networkMonitor: NetworkMonitor;
+  /** Sets the appearance of system UI, such as the share sheet. `unspecified` follows the device. */
+  setNativeColorScheme: (scheme: 'dark' | 'light' | 'unspecified') => void;
   openSystemSettings: () => Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { deviceName, modelName } from 'expo-device';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import { documentTreeModule } from '@/modules/document-tree/DocumentTreeModule';
 import { iCloudDriveModule } from '@/modules/icloud-drive/ICloudDriveModule';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     transports: createTransports(),
     syncDirectory: createSyncDirectory(),
     fileExchange,
+    setNativeColorScheme: Appearance.setColorScheme,
     openSystemSettings: openSettings,
   };
 }
