@@ -31,6 +31,8 @@ export interface MidiSender {
   sendTimedNote: (note: TimedNote, options?: SendOptions) => boolean;
   /** Sends a Note Off for every note that the app has on. */
   releaseAllNotes: () => void;
+  /** Counts notes from before a restart as on at the chosen endpoint. It sends nothing. */
+  restoreActiveNotes: (addresses: readonly MidiAddress[]) => void;
   /** Lists the buttons that the bridge must release if the link dies. */
   setMomentaryAddresses: (addresses: readonly MidiAddress[]) => void;
   /** `listener` runs before the user disconnects or changes endpoint, while sends still work. */
