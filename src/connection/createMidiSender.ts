@@ -113,6 +113,11 @@ export function createMidiSender({
       releaseTracker.listActiveNotes().forEach(sendRelease);
     },
 
+    restoreActiveNotes(addresses) {
+      const { target } = getActiveTransport().getState();
+      if (target) addresses.forEach((address) => releaseTracker.recordPress(target.id, address));
+    },
+
     setMomentaryAddresses(addresses) {
       buttonAddresses = addresses;
       announceMomentaryAddresses();

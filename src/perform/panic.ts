@@ -14,7 +14,6 @@ const ALL_NOTES_OFF_CC = 123;
  */
 export function sendPanicMessages(output: ControlOutput, content: ProjectContent): boolean {
   const { midiSender, stateTable } = output;
-  // `midiSender` does not know the notes that were turned on before the app restarted.
   releaseSustainedNotes(output, content.controls);
   midiSender.releaseAllNotes();
   const sendResults = listUsedChannels(content).flatMap((channel) => [

@@ -10,7 +10,7 @@ import { createCueActions } from './cueActions';
 import { getInitialSelection, getSelectionAfterEdit } from './cueSelection';
 import { createPerformContext, type PerformContext } from './performContext';
 import { createStageActions } from './stageActions';
-import { releaseRemappedNotes } from './sustainedNotes';
+import { listSustainedNotes, releaseRemappedNotes } from './sustainedNotes';
 import type { PerformState, PerformStore } from './types';
 
 interface PerformSessionOptions {
@@ -52,6 +52,7 @@ export function startPerformSession(options: PerformSessionOptions): PerformSess
     ...createStageActions(context),
   }));
   context.applySelection(initialSelection);
+  midiSender.restoreActiveNotes(listSustainedNotes(context.output, context.getContent().controls));
 
   const subscriptions = [
     projectStore.subscribe((state, previousState) =>

@@ -100,6 +100,19 @@ test.each<[string, Control, object]>([
   },
 );
 
+test('a Note toggle latched before a restart gets its missed Note Off after a reconnect', async () => {
+  const { getState, transport, restoreLink, takeMessages } = await createPerformFixture({
+    controls: [noteToggle],
+    deviceState: { controlStates: new Map([['drone', { value: 0, latched: true }]]) },
+  });
+  transport.dropConnection();
+  getState().pressControl('drone');
+
+  await restoreLink();
+
+  expect(takeMessages()).toEqual(['80 3C 00']);
+});
+
 test('closing the project leaves a Note fader at its level', async () => {
   const { dispose, savedDeviceState, takeMessages } = await createFixtureWithControlOn(noteFader);
 

@@ -4,10 +4,13 @@ import type { Control } from '@/src/project/types';
 
 import { type ControlOutput, sendControlMessage } from './controlOutput';
 
+export function listSustainedNotes(output: ControlOutput, controls: readonly Control[]): Control[] {
+  return controls.filter(({ id, msgType }) => msgType === 'note' && output.stateTable.isOn(id));
+}
+
 /** Sends Note Off for each of `controls` that sustains a note, and turns that control off. */
 export function releaseSustainedNotes(output: ControlOutput, controls: readonly Control[]): void {
-  for (const control of controls) {
-    if (control.msgType !== 'note' || !output.stateTable.isOn(control.id)) continue;
+  for (const control of listSustainedNotes(output, controls)) {
     sendControlMessage(output, control, encodeNoteOff(control.channel, control.number));
     output.stateTable.turnOff(control.id);
   }
