@@ -47,7 +47,7 @@ test('a new device pairs through the bridge window', async ({ page, bridge }) =>
   const bridgeWindow = await openBridgeWindow(page, bridge);
   await openUnpairedApp(page, bridge);
 
-  await page.getByRole('button', { name: 'Connect Stage MacBook' }).click();
+  await page.getByRole('button', { name: /^Stage MacBook/ }).click();
   const pairingCode = await bridgeWindow.getByText(/^\d{3} \d{3}$/).innerText();
   await expect(page.getByText(pairingCode)).toBeVisible();
   await bridgeWindow.getByRole('button', { name: 'Allow' }).click();

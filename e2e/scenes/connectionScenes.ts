@@ -25,8 +25,8 @@ function clickButton(page: Page, name: string) {
 }
 
 export const scenes: Scene[] = [
-  createScene('connected', {}, async (page) => {
-    await clickButton(page, 'Disconnect Stage MacBook');
+  createScene('connected', { connection: 'disconnected' }, async (page) => {
+    await page.getByRole('button', { name: 'More for Stage MacBook' }).waitFor();
     await clickButton(page, 'Send test note');
     await clickButton(page, 'Connect Stage MacBook');
     await clickButton(page, 'Send test note');

@@ -50,6 +50,15 @@ test('tapping the name of an available bridge connects to it', async () => {
   expect(screen.getByRole('button', { name: 'Disconnect Stage MacBook' })).toBeOnTheScreen();
 });
 
+test('a double tap on Connect does not disconnect', async () => {
+  await openScreen({ isPaired: false });
+
+  await pressElement('Connect Stage MacBook');
+  await pressElement('Disconnect Stage MacBook');
+
+  expect(wifi.getState().status).toBe('connected');
+});
+
 test('a search that finds nothing says what to check', async () => {
   wifi.setEndpoints([]);
   await openScreen({ isPaired: false });

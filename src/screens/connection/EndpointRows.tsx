@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/Button';
 import type { IconName } from '@/src/components/Icon';
 import { ListRow } from '@/src/components/ListRow';
-import { Dialog } from '@/src/components/overlays/Dialog';
 import { MenuButton, type MenuItem } from '@/src/components/overlays/MenuButton';
 import { Text } from '@/src/components/Text';
 import type { EndpointInfo, EndpointKind } from '@/src/connection/Endpoint';
@@ -14,9 +13,11 @@ import {
   type ListedEndpoint,
   listEndpoints,
 } from '@/src/connection/endpointList';
+import { createPressDebouncer, type PressDebouncer } from '@/src/perform/pressDebouncer';
 import { useConnectionStore } from '@/src/runtime/appContext';
 import type { ColorName } from '@/src/theme/tokens';
 
+import { ForgetDialog } from './ForgetDialog';
 import { useHasWidePanes } from './useHasWidePanes';
 
 interface StatusDisplay {
@@ -37,15 +38,12 @@ const STATUS_DISPLAYS: Record<EndpointStatus, StatusDisplay> = {
 
 const KIND_ICONS: Record<EndpointKind, IconName> = { wifiBridge: 'laptop', usb: 'usb' };
 
-const FORGET_MESSAGES: Record<EndpointKind, string> = {
-  wifiBridge: 'To connect again, you’ll need to press Allow on that computer.',
-  usb: 'Cuelight will no longer connect to it automatically.',
-};
-
 /** One row for each saved or discovered endpoint of `kind`. */
 export function EndpointRows({ kind }: { kind: EndpointKind }): ReactElement[] {
   const transportState = useConnectionStore((state) => state.transportStates[kind]);
   const savedEndpoints = useConnectionStore((state) => state.savedEndpoints);
+  // A tap changes its button and can reorder the rows, so a double tap would undo it.
+  const [debouncer] = useState(createPressDebouncer);
   const listedEndpoints = listEndpoints(
     transportState,
     savedEndpoints.filter((endpoint) => endpoint.kind === kind),
@@ -55,24 +53,35 @@ export function EndpointRows({ kind }: { kind: EndpointKind }): ReactElement[] {
       key={listedEndpoint.endpoint.id}
       {...listedEndpoint}
       roundTripMs={transportState.roundTripMs}
+      debouncer={debouncer}
     />
   ));
 }
 
 interface EndpointRowProps extends ListedEndpoint {
   roundTripMs: number | null;
+  debouncer: PressDebouncer;
 }
 
 function EndpointRow(props: EndpointRowProps): ReactElement {
-  const { endpoint, status, lastConnectedAt } = props;
+  const { endpoint, status, lastConnectedAt, debouncer } = props;
   const connectEndpoint = useConnectionStore((state) => state.connectEndpoint);
   const disconnectEndpoint = useConnectionStore((state) => state.disconnectEndpoint);
   const [isConfirmingForget, setIsConfirmingForget] = useState(false);
   const isWide = useHasWidePanes();
   const { label, color, action } = STATUS_DISPLAYS[status];
+  // On a network that blocks mDNS, a bridge is never found but its saved address still works.
+  const canTryLastAddress = status === 'notFound' && endpoint.host !== null;
+  const canConnect = action === 'Connect' || canTryLastAddress;
 
   function handleConnect(): void {
     connectEndpoint(endpoint, 'ifUnpaired');
+  }
+
+  function handlePress(): void {
+    if (!debouncer.acceptPress()) return;
+    if (canConnect) handleConnect();
+    else disconnectEndpoint();
   }
 
   const menuItems: MenuItem[] = [
@@ -83,8 +92,6 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
       onPress: () => setIsConfirmingForget(true),
     },
   ];
-  // On a network that blocks mDNS, a bridge is never found but its saved address still works.
-  const canTryLastAddress = status === 'notFound' && endpoint.host !== null;
   if (canTryLastAddress) {
     menuItems.unshift({
       label: 'Try the last address',
@@ -107,14 +114,14 @@ function EndpointRow(props: EndpointRowProps): ReactElement {
             {formatStatusSuffix(props, isWide)}
           </>
         }
-        onPress={action === 'Connect' || canTryLastAddress ? handleConnect : undefined}
+        onPress={canConnect ? handlePress : undefined}
       >
         {action && (
           <Button
             label={action}
             aria-label={`${action} ${endpoint.name}`}
             variant="plain"
-            onPress={action === 'Connect' ? handleConnect : disconnectEndpoint}
+            onPress={handlePress}
           />
         )}
         {lastConnectedAt !== null && (
@@ -146,32 +153,6 @@ function formatStatusSuffix(
     return ` · last used ${format(lastConnectedAt, 'd MMM')}`;
   }
   return '';
-}
-
-interface ForgetDialogProps {
-  endpoint: EndpointInfo;
-  onClose: () => void;
-}
-
-function ForgetDialog({ endpoint, onClose }: ForgetDialogProps): ReactElement {
-  const forgetEndpoint = useConnectionStore((state) => state.forgetEndpoint);
-
-  function handleForget(): void {
-    onClose();
-    forgetEndpoint(endpoint);
-  }
-
-  return (
-    <Dialog
-      title={`Forget ${endpoint.name}?`}
-      message={FORGET_MESSAGES[endpoint.kind]}
-      onClose={onClose}
-      actions={[
-        { label: 'Cancel', onPress: onClose },
-        { label: 'Forget', kind: 'destructive', onPress: handleForget },
-      ]}
-    />
-  );
 }
 
 const styles = StyleSheet.create({
