@@ -27,6 +27,14 @@ test('the default channel survives a restart', async () => {
   expect(screen.getByLabelText('Default channel')).toHaveDisplayValue('2');
 });
 
+test('Try a sample show opens the sample when other projects exist', async () => {
+  await renderApp({ url: '/settings', size: 'phone', projects: [createTestProject()] });
+
+  await pressElement('button', 'Try a sample show');
+
+  expect(screen.getByLabelText(/^Piano/)).toBeOnTheScreen();
+});
+
 test('turning on cloud sync shows that it is up to date', async () => {
   await renderApp({ url: '/settings', projects: [createTestProject()] });
 

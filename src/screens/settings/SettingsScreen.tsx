@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +18,7 @@ import { CHANNEL_RANGE } from '@/src/project/limits';
 import { useSettingsStore } from '@/src/runtime/appContext';
 import type { ThemeName } from '@/src/settings/settingsStore';
 
+import { AboutSection } from './AboutSection';
 import { CloudSection } from './CloudSection';
 
 const PROGRAM_NUMBER_OPTIONS: SegmentOption<FirstProgramNumber>[] = [
@@ -83,9 +83,7 @@ export function SettingsScreen(): ReactElement {
               onChange={(showsAutosaveNotices) => updateSettings({ showsAutosaveNotices })}
             />
           </ListSection>
-          <ListSection title="About" footer="Cuelight has no accounts and collects no data.">
-            <ListRow title="Version" value={Constants.expoConfig?.version} />
-          </ListSection>
+          <AboutSection />
         </FormScrollView>
       </Pane>
     </Screen>

@@ -32,8 +32,9 @@ export function describeSyncAdvice(state: Omit<SyncState, 'lastSyncedAt' | 'sync
       ? 'Check your connection, or choose a folder on your cloud drive. Your shows are safe on this device.'
       : 'Check that you are signed in to iCloud and iCloud Drive is on. Your shows are safe on this device.';
   }
-  if (pickDirectory)
+  if (pickDirectory) {
     return 'Keeps your shows in a folder on your own cloud drive. Choose the same folder on each device.';
+  }
   if (locationName === null) return 'Keeps your shows in your own iCloud Drive.';
   return `Shows are saved in your own ${locationName}.`;
 }
