@@ -56,9 +56,8 @@ export async function enterFieldText(label: string, text: string) {
   await advanceTime(0);
 }
 
-/** Runs the toolbar's Auto-assign on the channel that it suggests. */
+/** Presses the toolbar's Auto-assign and closes its result. */
 export async function runAutoAssign() {
   await pressElement('button', 'Auto-assign');
-  await pressElement('button', 'Assign');
-  await pressElement('button', 'Done');
+  await pressElement('button', 'Close');
 }

@@ -32,7 +32,7 @@ export function EditorToolbar({ editor, isVertical }: EditorToolbarProps): React
     {
       label: 'Auto-assign',
       icon: 'auto-fix',
-      onPress: () => editor.setSheet({ name: 'autoAssign' }),
+      onPress: () => editor.autoAssign.assignNumbers(),
     },
     {
       label: 'Duplicate',

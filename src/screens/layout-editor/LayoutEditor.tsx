@@ -13,8 +13,10 @@ import { GridSheet } from './sheets/GridSheet';
 import { KindPickerSheet } from './sheets/KindPickerSheet';
 import { useLayoutEditor } from './useLayoutEditor';
 
-const TWO_COLUMN_INSPECTOR_HEIGHT = 372;
+const TWO_COLUMN_INSPECTOR_HEIGHT = 392;
 const ONE_COLUMN_INSPECTOR_HEIGHT_RATIO = 0.51;
+/** The inspector's header and one row. A keyboard that leaves less pushes the editor's header out. */
+const MIN_BODY_HEIGHT = 120;
 
 interface LayoutEditorProps {
   /** True if the pane has room for a one-row header and a two-column inspector. */
@@ -72,9 +74,7 @@ export function LayoutEditor({ isWide, onDone, onOpenSetlist }: LayoutEditorProp
           onClose={closeSheet}
         />
       )}
-      {sheet?.name === 'autoAssign' && (
-        <AutoAssignSheet provisionalIds={editor.provisionalIds} onClose={closeSheet} />
-      )}
+      <AutoAssignSheet {...editor.autoAssign} />
       {sheet?.name === 'copyLayout' && <CopyLayoutSheet onClose={closeSheet} />}
       {sheet?.name === 'grid' && <GridSheet onClose={closeSheet} />}
     </View>
@@ -82,8 +82,8 @@ export function LayoutEditor({ isWide, onDone, onOpenSetlist }: LayoutEditorProp
 }
 
 const styles = StyleSheet.create({
-  editor: { flex: 1 },
-  body: { flex: 1, marginTop: 4, overflow: 'hidden' },
+  editor: { flex: 1, justifyContent: 'flex-end' },
+  body: { flex: 1, minHeight: MIN_BODY_HEIGHT, marginTop: 4, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   bottomInspector: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
   sideInspector: { width: 390, maxWidth: '58%', marginTop: 8 },

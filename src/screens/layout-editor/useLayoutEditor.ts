@@ -10,9 +10,10 @@ import { useNoticeStore, useServices } from '@/src/runtime/appContext';
 import { useApplyEdit, useCurrentCue, useProjectStore } from '@/src/runtime/projectContext';
 import { playImpactHaptic, playSelectionHaptic } from '@/src/services/haptics';
 
+import { type AutoAssignModel, useAutoAssign } from './useAutoAssign';
+
 type EditorSheet =
-  | { name: 'inspector' | 'autoAssign' | 'copyLayout' | 'grid' }
-  | { name: 'kindPicker'; cell: GridCell | null };
+  { name: 'inspector' | 'copyLayout' | 'grid' } | { name: 'kindPicker'; cell: GridCell | null };
 
 export interface LayoutEditorModel {
   /** The controls on the current cue's grid. */
@@ -21,12 +22,11 @@ export interface LayoutEditorModel {
   sheet: EditorSheet | null;
   /** The `cueId` that a new control gets. */
   newControlCueId: string | null;
-  /** The controls added since Edit was pressed that have not been numbered by hand or tested. */
-  provisionalIds: readonly string[];
+  autoAssign: AutoAssignModel;
 
   setSheet: (sheet: EditorSheet | null) => void;
   setAddingShared: (isAddingShared: boolean) => void;
-  /** Removes a control from `provisionalIds`. */
+  /** Stops the toolbar's Auto-assign from treating the control as new. */
   confirmNumber: (controlId: string) => void;
   inspectControl: (controlId: string) => void;
   openKindPicker: (cell: GridCell | null) => void;
@@ -46,7 +46,9 @@ export function useLayoutEditor(): LayoutEditorModel {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   const [isAddingShared, setAddingShared] = useState(false);
+  // The controls added since Edit was pressed that have not been numbered by hand or tested.
   const [provisionalIds, setProvisionalIds] = useState<readonly string[]>([]);
+  const autoAssign = useAutoAssign(provisionalIds);
 
   const cueId = cue?.id ?? null;
   const controls = useMemo(() => getVisibleControls(content, cueId), [content, cueId]);
@@ -68,7 +70,7 @@ export function useLayoutEditor(): LayoutEditorModel {
     selectedControl,
     sheet,
     newControlCueId,
-    provisionalIds,
+    autoAssign,
     setSheet,
     setAddingShared,
 

@@ -1,7 +1,7 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/src/components/Button';
+import { Button, IconButton } from '@/src/components/Button';
 import { FormScrollView } from '@/src/components/FormScrollView';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
@@ -9,75 +9,41 @@ import { NumberStepper } from '@/src/components/NumberStepper';
 import { Sheet } from '@/src/components/overlays/Sheet';
 import { Text } from '@/src/components/Text';
 import {
-  autoAssignNumbers,
   CHANNEL_FULL_MESSAGE,
   isAddressChanged,
-  listAutoAssignTargets,
   type NumberAssignment,
-  planAutoAssign,
 } from '@/src/project/layout/autoAssign';
 import { getControlName } from '@/src/project/layout/controlNames';
 import { CHANNEL_RANGE } from '@/src/project/limits';
 import type { Control } from '@/src/project/types';
-import { useApplyEdit, usePerformStore, useProjectStore } from '@/src/runtime/projectContext';
-import { playImpactHaptic } from '@/src/services/haptics';
 import { formatCount } from '@/src/utils/text';
 
 import { formatAddress } from '../addressText';
 import { StatusLine } from '../StatusLine';
+import type { AutoAssignModel } from '../useAutoAssign';
 
-interface AutoAssignSheetProps {
-  provisionalIds: readonly string[];
-  onClose: () => void;
-}
+const MIDI_LEARN_HINT =
+  'To teach your software a control, start its MIDI learn, then tap the control and Test.';
 
-/** Previews Auto-assign for a channel, applies it, then lists the result with a way to undo it. */
-export function AutoAssignSheet({ provisionalIds, onClose }: AutoAssignSheetProps): ReactElement {
-  const undoEdit = useProjectStore((state) => state.undoEdit);
-  const [result, setResult] = useState<readonly NumberAssignment[] | null>(null);
-
-  function undoAssignment(): void {
-    undoEdit();
-    setResult(null);
-  }
-
-  return (
-    <Sheet title="Auto-assign" maxWidth={460} onClose={onClose}>
-      {result ? (
-        <AssignmentResult assignments={result} onUndo={undoAssignment} onDone={onClose} />
-      ) : (
-        <AssignmentPreview provisionalIds={provisionalIds} onAssigned={setResult} />
-      )}
-    </Sheet>
-  );
-}
-
-interface AssignmentPreviewProps {
-  provisionalIds: readonly string[];
-  onAssigned: (assignments: readonly NumberAssignment[]) => void;
-}
-
-function AssignmentPreview({ provisionalIds, onAssigned }: AssignmentPreviewProps): ReactElement {
-  const applyEdit = useApplyEdit();
-  const content = useProjectStore((state) => state.content);
-  const cueId = usePerformStore((state) => state.currentCueId);
-  const targets = useMemo(
-    () => listAutoAssignTargets(content, cueId, provisionalIds),
-    [content, cueId, provisionalIds],
-  );
-  const [channel, setChannel] = useState(targets[0]?.channel ?? content.project.defaultChannel);
-  const plan = planAutoAssign(content, targets, channel);
-  const changes = plan?.filter(isAddressChanged) ?? [];
-
-  function assignNumbers(): void {
-    const targetIds = targets.map(({ id }) => id);
-    if (!applyEdit((current) => autoAssignNumbers(current, targetIds, channel))) return;
-    onAssigned(changes);
-    playImpactHaptic();
-  }
+/** Lists what Auto-assign has done, and offers another channel or Undo. */
+export function AutoAssignSheet({
+  result,
+  assignNumbers,
+  keepResult,
+  undoResult,
+}: AutoAssignModel): ReactElement | null {
+  if (!result) return null;
+  const { channel, targets, assignments } = result;
+  const changeCount = assignments?.filter(isAddressChanged).length ?? 0;
 
   return (
-    <>
+    <Sheet
+      title="Auto-assign"
+      maxWidth={460}
+      left={<Button label="Undo" size="small" disabled={changeCount === 0} onPress={undoResult} />}
+      right={<IconButton icon="check" label="Close" variant="filled" onPress={keepResult} />}
+      onClose={keepResult}
+    >
       <FormScrollView contentStyle={styles.content}>
         <ListSection>
           <ListRow title="Channel">
@@ -85,68 +51,30 @@ function AssignmentPreview({ provisionalIds, onAssigned }: AssignmentPreviewProp
               label="Channel"
               value={channel}
               range={CHANNEL_RANGE}
-              onChange={setChannel}
+              onChange={assignNumbers}
             />
           </ListRow>
         </ListSection>
-        <StatusLine text={describePlan(plan)} isWarning={plan === null} />
+        <StatusLine
+          text={assignments ? describeChangeCount(changeCount) : CHANNEL_FULL_MESSAGE}
+          isWarning={!assignments}
+        />
         {targets.length > 0 && (
-          <ListSection>
+          <ListSection footer={assignments && MIDI_LEARN_HINT}>
             {targets.map((control, index) => (
-              <AssignmentRow key={control.id} control={control} assignment={plan?.[index]} />
+              <AssignmentRow key={control.id} control={control} assignment={assignments?.[index]} />
             ))}
           </ListSection>
         )}
       </FormScrollView>
-      <View style={styles.actions}>
-        <Button
-          label="Assign"
-          variant="filled"
-          size="large"
-          disabled={changes.length === 0}
-          onPress={assignNumbers}
-          style={styles.action}
-        />
-      </View>
-    </>
+    </Sheet>
   );
 }
 
-function describePlan(plan: readonly NumberAssignment[] | null): string {
-  if (plan === null) return CHANNEL_FULL_MESSAGE;
-  if (!plan.some(isAddressChanged)) return 'Every control here already has its own number.';
-  return 'New controls and duplicates each get their own number. The others keep theirs.';
-}
-
-interface AssignmentResultProps {
-  assignments: readonly NumberAssignment[];
-  onUndo: () => void;
-  onDone: () => void;
-}
-
-function AssignmentResult({ assignments, onUndo, onDone }: AssignmentResultProps): ReactElement {
-  return (
-    <>
-      <FormScrollView>
-        <ListSection
-          title={`${formatCount(assignments.length, 'control')} assigned`}
-          footer="To teach your software a control, start its MIDI learn, tap the control here, then tap Test."
-        >
-          {assignments.map((assignment) => (
-            <AssignmentRow
-              key={assignment.control.id}
-              control={assignment.control}
-              assignment={assignment}
-            />
-          ))}
-        </ListSection>
-      </FormScrollView>
-      <View style={styles.actions}>
-        <Button label="Undo" size="large" onPress={onUndo} />
-        <Button label="Done" variant="filled" size="large" onPress={onDone} style={styles.action} />
-      </View>
-    </>
-  );
+function describeChangeCount(changeCount: number): string {
+  if (changeCount === 0)
+    return 'Nothing to change. Auto-assign numbers new controls and duplicates.';
+  return `${formatCount(changeCount, 'control')} renumbered.`;
 }
 
 interface AssignmentRowProps {
@@ -174,12 +102,4 @@ function AssignmentRow({ control, assignment }: AssignmentRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   content: { gap: 8 },
-  actions: {
-    flexDirection: 'row',
-    paddingHorizontal: 16,
-    paddingTop: 4,
-    paddingBottom: 12,
-    gap: 12,
-  },
-  action: { flex: 1 },
 });
