@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { BridgeProcess } from '@/bridge/test/startBridgeProcess';
+import { WINDOW_SIZES } from '@/test/windowSizes';
 
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
@@ -80,4 +81,15 @@ test('Deny in the bridge window is explained in the app', async ({ page, bridge 
   await bridgeWindow.getByRole('button', { name: 'Deny' }).click();
 
   await expect(page.getByText('Stage MacBook didn’t allow pairing')).toBeVisible();
+});
+
+test('a half-typed address survives a rotation into the split layout', async ({ page }) => {
+  await openApp(page, { path: '/connection', size: 'phone' });
+  await page.getByRole('button', { name: 'Enter an address' }).click();
+  await page.getByRole('textbox', { name: 'Address' }).fill('192.0.');
+
+  await page.setViewportSize(WINDOW_SIZES.tablet);
+  await page.getByText('No messages yet').waitFor();
+
+  await expect(page.getByRole('textbox', { name: 'Address' })).toHaveValue('192.0.');
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BackButton } from '@/src/components/BackButton';
@@ -16,6 +16,7 @@ import type { Endpoint } from '@/src/connection/Endpoint';
 import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { useConnectionStore, useSettingsStore } from '@/src/runtime/appContext';
 
+import { AddressDialog } from './AddressDialog';
 import { LinkProblemCard } from './LinkProblemCard';
 import { MessageLogPane, MessageLogSection } from './MessageLog';
 import { PairingDialog } from './PairingDialog';
@@ -29,26 +30,41 @@ export function ConnectionScreen(): ReactElement {
   const { width } = useWindowDimensions();
   const sidebarWidth = Math.min(MAX_SIDEBAR_WIDTH, width / 2);
   useFocusEffect(useConnectionStore((state) => state.discoverEndpoints));
+  // A rotation can remount the panes, so the dialog with typed text is outside them.
+  const [isEnteringAddress, setIsEnteringAddress] = useState(false);
+
+  function openAddressDialog(): void {
+    setIsEnteringAddress(true);
+  }
 
   return (
     <Screen>
       {isSplit ? (
-        <SplitView sidebar={<EndpointPane />} sidebarWidth={sidebarWidth}>
+        <SplitView
+          sidebar={<EndpointPane onEnterAddress={openAddressDialog} />}
+          sidebarWidth={sidebarWidth}
+        >
           <MessageLogPane />
         </SplitView>
       ) : (
         <Pane>
-          <EndpointPane>
+          <EndpointPane onEnterAddress={openAddressDialog}>
             <MessageLogSection />
           </EndpointPane>
         </Pane>
       )}
+      <AddressDialog isOpen={isEnteringAddress} onClose={() => setIsEnteringAddress(false)} />
       <PairingDialog />
     </Screen>
   );
 }
 
-function EndpointPane({ children }: { children?: ReactNode }): ReactElement {
+interface EndpointPaneProps {
+  onEnterAddress: () => void;
+  children?: ReactNode;
+}
+
+function EndpointPane({ onEnterAddress, children }: EndpointPaneProps): ReactElement {
   const { isShort } = useWindowLayout();
   return (
     <>
@@ -56,7 +72,7 @@ function EndpointPane({ children }: { children?: ReactNode }): ReactElement {
       {!isShort && <LargeTitle title="Connection" />}
       <FormScrollView contentStyle={styles.sections}>
         <LinkProblemCard />
-        <WifiSection />
+        <WifiSection onEnterAddress={onEnterAddress} />
         <UsbSection />
         <AutoReconnectSection />
         <TeachingSection />

@@ -7,7 +7,7 @@ import type { IconName } from '@/src/components/Icon';
 import { ListRow } from '@/src/components/ListRow';
 import { MenuButton, type MenuItem } from '@/src/components/overlays/MenuButton';
 import { Text } from '@/src/components/Text';
-import type { EndpointInfo, EndpointKind } from '@/src/connection/Endpoint';
+import type { EndpointKind } from '@/src/connection/Endpoint';
 import {
   type EndpointStatus,
   type ListedEndpoint,

@@ -8,7 +8,6 @@ import { ListSection } from '@/src/components/ListSection';
 import { useConnectionStore, useNoticeStore, useServices } from '@/src/runtime/appContext';
 import { useTheme } from '@/src/theme/useTheme';
 
-import { AddressRow } from './AddressRow';
 import { EndpointRows } from './EndpointRows';
 import { StepList } from './StepList';
 
@@ -20,7 +19,7 @@ const TROUBLESHOOTING_STEPS = [
   'Let Cuelight Bridge through the computer’s firewall, and turn off any VPN.',
 ];
 
-export function WifiSection(): ReactElement {
+export function WifiSection({ onEnterAddress }: { onEnterAddress: () => void }): ReactElement {
   const { status, discoveredEndpoints, isAccessDenied } = useConnectionStore(
     (state) => state.transportStates.wifiBridge,
   );
@@ -34,7 +33,12 @@ export function WifiSection(): ReactElement {
     >
       <EndpointRows kind="wifiBridge" />
       {discoveredEndpoints.length === 0 && !isConnected && <SearchStatus />}
-      <AddressRow />
+      <ListRow
+        icon="plus-circle"
+        title="Enter an address"
+        titleColor="tint"
+        onPress={onEnterAddress}
+      />
     </ListSection>
   );
 }
