@@ -51,9 +51,9 @@ function isSameAddress(first: MidiAddress, second: MidiAddress): boolean {
   );
 }
 
-/** Finds the oldest other control, on any cue, that has the address of `control`. */
-export function findDuplicate(controls: readonly Control[], control: Control): Control | null {
-  return controls.find((other) => isSameAddress(other, control) && other.id !== control.id) ?? null;
+/** Lists, oldest first, the other controls on any cue that have the address of `control`. */
+export function listDuplicates(controls: readonly Control[], control: Control): Control[] {
+  return controls.filter((other) => isSameAddress(other, control) && other.id !== control.id);
 }
 
 export function hasOlderDuplicate(controls: readonly Control[], control: Control): boolean {

@@ -93,11 +93,24 @@ describe('setControlSettings', () => {
     expect(controls[0]).toMatchObject({ orientation: 'horizontal', col: 1, row: 0, w: 4, h: 1 });
   });
 
-  test('keeps the rectangle of a fader that has no room to rotate', () => {
+  test('moves a fader to free space if it cannot rotate at its own cell', () => {
     const faderContent = createTestProject({
       controls: [
         createTestControl({ id: 'fader', kind: 'fader', h: 4 }),
         createTestControl({ col: 2 }),
+      ],
+    });
+
+    const { controls } = setControlSettings(faderContent, 'fader', { orientation: 'horizontal' });
+
+    expect(controls[0]).toMatchObject({ col: 3, row: 0, w: 4, h: 1 });
+  });
+
+  test('keeps the rectangle of a fader that has no room to rotate', () => {
+    const faderContent = createTestProject({
+      controls: [
+        createTestControl({ id: 'fader', kind: 'fader', h: 4 }),
+        createTestControl({ col: 2, w: 6, h: 6 }),
       ],
     });
 

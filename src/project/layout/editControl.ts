@@ -85,11 +85,16 @@ function clampSettings(control: Control): Control {
   };
 }
 
-/** Swaps `w` and `h` so that the long side follows `orientation`. Null if it does, or for no room. */
+/**
+ * Swaps `w` and `h` so that the long side follows `orientation`: at the control's first cell, or
+ * else in the first free space. Null if the long side already follows it, or if there is no room.
+ */
 function findRotatedRect(content: ProjectContent, control: Control): GridRect | null {
   const { w, h, orientation } = control;
   const isAligned = orientation === 'vertical' ? h >= w : w >= h;
   if (isAligned) return null;
-  const rect = findFreeRect(content, { owner: control, maxSize: { w: h, h: w }, cell: control });
-  return rect?.w === h && rect.h === w ? rect : null;
+  const candidates = [control, null].map((cell) =>
+    findFreeRect(content, { owner: control, maxSize: { w: h, h: w }, cell }),
+  );
+  return candidates.find((rect) => rect?.w === h && rect.h === w) ?? null;
 }

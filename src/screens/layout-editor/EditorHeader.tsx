@@ -1,15 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/src/components/Button';
 import { HeaderBar } from '@/src/components/HeaderBar';
 import { Text } from '@/src/components/Text';
-import type { Cue } from '@/src/project/types';
+import { describeDuplicates } from '@/src/project/layout/describeDuplicates';
+import type { Cue, ProjectContent } from '@/src/project/types';
 import { useCurrentCue, useProjectStore } from '@/src/runtime/projectContext';
 import { useInlineNotice } from '@/src/screens/shared/NoticeHost';
 import { MAX_BAR_FONT_SCALE } from '@/src/theme/typography';
 
+import { HistoryButtons } from './HistoryButtons';
 import { ScopePicker } from './ScopePicker';
 import { StatusLine } from './StatusLine';
 import type { LayoutEditorModel } from './useLayoutEditor';
@@ -29,6 +31,7 @@ export function EditorHeader({
   onOpenSetlist,
 }: EditorHeaderProps): ReactElement {
   const cue = useCurrentCue();
+  const content = useProjectStore((state) => state.content);
   const notice = useInlineNotice(useIsFocused());
   const isWarning = notice?.tone === 'warning';
   // In a single row, a warning needs the label's width.
@@ -94,36 +97,9 @@ export function EditorHeader({
           {setlistButton}
           {scopePicker}
         </View>
-        <StatusLine text={notice?.text ?? getHint(editor)} isWarning={isWarning} />
+        <StatusLine text={notice?.text ?? getHint(content, editor)} isWarning={isWarning} />
       </View>
     </View>
-  );
-}
-
-function HistoryButtons(): ReactElement {
-  const { undoStack, redoStack, undoEdit, redoEdit } = useProjectStore((state) => state);
-
-  // A focused number field keeps its typed text until it loses focus.
-  function runAfterBlur(action: () => void): void {
-    Keyboard.dismiss();
-    action();
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="undo"
-        label="Undo"
-        disabled={undoStack.length === 0}
-        onPress={() => runAfterBlur(undoEdit)}
-      />
-      <IconButton
-        icon="redo"
-        label="Redo"
-        disabled={redoStack.length === 0}
-        onPress={() => runAfterBlur(redoEdit)}
-      />
-    </>
   );
 }
 
@@ -132,10 +108,16 @@ function formatSubtitle(cue: Cue | null): string {
   return `${cue.position + 1} · ${cue.title}${cue.useSharedLayout ? ' · Shared only' : ''}`;
 }
 
-function getHint({ controls, selectedControl }: LayoutEditorModel): string {
+function getHint(
+  content: ProjectContent,
+  { controls, selectedControl, sheet }: LayoutEditorModel,
+): string {
   if (controls.length === 0) return 'Tap a cell to add your first control.';
-  if (selectedControl) return 'Drag it to move it, or drag a corner to resize it.';
-  return 'Tap a control to edit it, or drag it to move it.';
+  if (!selectedControl) return 'Tap a control to edit it, or drag it to move it.';
+  const duplicateText = describeDuplicates(content, selectedControl);
+  if (duplicateText) return duplicateText;
+  if (sheet?.name === 'inspector') return 'Start MIDI learn in your software, then tap Test.';
+  return 'Tap to edit, drag to move, or drag a corner to resize.';
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,13 @@ async function dragPlayRight(columnCount: number, endState: State = State.END) {
   await advanceTime(0);
 }
 
-beforeEach(() => renderLayoutEditor(content, { size: 'phone' }));
+async function copyEncoreLayout() {
+  await pressElement('button', 'Copy layout');
+  await pressElement('button', /Encore/);
+  await pressElement('button', 'Replace');
+}
+
+beforeEach(() => renderLayoutEditor(content, { size: 'phone', isPaired: true }));
 
 describe('adding a control', () => {
   test('puts the chosen kind in the tapped cell of this cue', async () => {
@@ -111,6 +117,25 @@ describe('dragging a control', () => {
   });
 });
 
+test('Undo names the control that it changed on another cue', async () => {
+  await addControlFromToolbar('Toggle');
+  await pressElement('button', 'Setlist');
+  await pressElement('button', /^Cue 2:/);
+
+  await pressElement('button', 'Undo');
+
+  expect(screen.getByText('Undid a change to “Toggle 1” on cue 1 (Opener).')).toBeOnTheScreen();
+});
+
+test('selecting a copied control names its original above the grid', async () => {
+  await copyEncoreLayout();
+
+  await inspectControl('Smoke');
+  await pressElement('button', 'Close inspector');
+
+  expect(screen.getByText('Same number as “Smoke” on cue 2 (Encore).')).toBeOnTheScreen();
+});
+
 describe('the toolbar', () => {
   test('duplicates the selected control', async () => {
     await addControlFromToolbar('Toggle');
@@ -129,10 +154,7 @@ describe('the toolbar', () => {
   });
 
   test('copies the layout of another cue after a confirmation', async () => {
-    await pressElement('button', 'Copy layout');
-    await pressElement('button', /Encore/);
-
-    await pressElement('button', 'Replace');
+    await copyEncoreLayout();
 
     expect(listEditorAddresses()).toEqual(['CC 20 · Ch 1', 'CC 22 · Ch 1']);
   });
@@ -205,25 +227,49 @@ describe('Auto-assign after adding two faders', () => {
 
     await pressElement('button', 'Auto-assign');
 
-    expect(screen.getByText('Every control here already has its own number.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Nothing to change/)).toBeOnTheScreen();
   });
 
   test('lists the result', async () => {
     await pressElement('button', 'Auto-assign');
 
-    await pressElement('button', 'Assign');
-
-    expect(screen.getByText('2 controls assigned')).toBeOnTheScreen();
+    expect(screen.getByText('2 controls renumbered.')).toBeOnTheScreen();
     expect(screen.getByText('CC 24 → CC 1')).toBeOnTheScreen();
   });
 
   test('can be undone from the result', async () => {
     await pressElement('button', 'Auto-assign');
-    await pressElement('button', 'Assign');
 
     await pressElement('button', 'Undo');
-    await pressElement('button', 'Close');
 
     expect(listEditorAddresses().slice(2)).toEqual(['CC 23 · Ch 1', 'CC 24 · Ch 1']);
+  });
+
+  test('moves them to the channel chosen in the result', async () => {
+    await pressElement('button', 'Auto-assign');
+
+    await enterFieldText('Channel', '5');
+    await pressElement('button', 'Close');
+
+    expect(listEditorAddresses().slice(2)).toEqual(['CC 0 · Ch 5', 'CC 1 · Ch 5']);
+  });
+
+  test('is one undo step after a change of channel', async () => {
+    await pressElement('button', 'Auto-assign');
+    await pressElement('button', 'Increase Channel');
+    await pressElement('button', 'Close');
+
+    await pressElement('button', 'Undo');
+
+    expect(listEditorAddresses().slice(2)).toEqual(['CC 23 · Ch 1', 'CC 24 · Ch 1']);
+  });
+
+  test('keeps the edits made since its previous run', async () => {
+    await runAutoAssign();
+    await addControlFromToolbar('Toggle');
+
+    await runAutoAssign();
+
+    expect(listEditorAddresses().slice(2)).toEqual(['CC 0 · Ch 1', 'CC 1 · Ch 1', 'CC 2 · Ch 1']);
   });
 });

@@ -26,15 +26,10 @@ const ORIENTATION_OPTIONS: SegmentOption<Orientation>[] = [
 
 interface AppearanceSectionProps {
   form: ControlForm;
-  isWide: boolean;
   onOpenPlacement: () => void;
 }
 
-export function AppearanceSection({
-  form,
-  isWide,
-  onOpenPlacement,
-}: AppearanceSectionProps): ReactElement {
+export function AppearanceSection({ form, onOpenPlacement }: AppearanceSectionProps): ReactElement {
   const applyEdit = useApplyEdit();
   const endUndoStep = useEndUndoStep();
   const { values, setField, typeField } = form;
@@ -53,11 +48,7 @@ export function AppearanceSection({
         selectTextOnFocus
       />
       <IconRow form={form} />
-      <ColorSwatches
-        value={values.color}
-        onChange={(color) => setField('color', color)}
-        isSingleRow={isWide}
-      />
+      <ColorSwatches value={values.color} onChange={(color) => setField('color', color)} />
       {values.kind === 'fader' && (
         <ListRow title="Orientation">
           <SegmentedControl

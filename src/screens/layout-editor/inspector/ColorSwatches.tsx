@@ -6,51 +6,55 @@ import { Touchable } from '@/src/components/Touchable';
 import { playSelectionHaptic } from '@/src/services/haptics';
 import { CONTROL_COLORS, MIN_TOUCH_SIZE } from '@/src/theme/tokens';
 
+const COLOR_ENTRIES = Object.entries(CONTROL_COLORS);
+const HALF_COLOR_COUNT = COLOR_ENTRIES.length / 2;
+
+/** The width that shows every swatch in one row. */
+export const SWATCH_ROW_WIDTH = COLOR_ENTRIES.length * MIN_TOUCH_SIZE;
+
 interface ColorSwatchesProps {
   value: string;
   onChange: (color: string) => void;
-  /** False splits the ten colours into two rows, so that each stays wide enough for a thumb. */
-  isSingleRow: boolean;
 }
 
-export function ColorSwatches({ value, onChange, isSingleRow }: ColorSwatchesProps): ReactElement {
+/** The palette. It wraps into two equal rows before a swatch gets too narrow for a thumb. */
+export function ColorSwatches({ value, onChange }: ColorSwatchesProps): ReactElement {
   function selectColor(color: string): void {
     onChange(color);
     playSelectionHaptic();
   }
 
+  const swatches = COLOR_ENTRIES.map(([name, color]) => {
+    const isSelected = color === value.toUpperCase();
+    return (
+      <Touchable
+        key={name}
+        role="radio"
+        aria-label={name}
+        aria-checked={isSelected}
+        onPress={() => selectColor(color)}
+        style={styles.touchTarget}
+      >
+        <View style={[styles.ring, { borderColor: isSelected ? color : 'transparent' }]}>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+        </View>
+      </Touchable>
+    );
+  });
+
   return (
-    <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
+    <View role="radiogroup" aria-label="Colour" style={styles.palette}>
       <RowSeparator />
-      {Object.entries(CONTROL_COLORS).map(([name, color]) => {
-        const isSelected = color === value.toUpperCase();
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-label={name}
-            aria-checked={isSelected}
-            onPress={() => selectColor(color)}
-            style={[styles.touchTarget, { flexBasis: isSingleRow ? 0 : '19%' }]}
-          >
-            <View style={[styles.ring, { borderColor: isSelected ? color : 'transparent' }]}>
-              <View style={[styles.swatch, { backgroundColor: color }]} />
-            </View>
-          </Touchable>
-        );
-      })}
+      <View style={styles.half}>{swatches.slice(0, HALF_COLOR_COUNT)}</View>
+      <View style={styles.half}>{swatches.slice(HALF_COLOR_COUNT)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8, paddingVertical: 2 },
-  touchTarget: {
-    flexGrow: 1,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  palette: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 2 },
+  half: { flexGrow: 1, flexBasis: SWATCH_ROW_WIDTH / 2, flexDirection: 'row' },
+  touchTarget: { flex: 1, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 2, borderWidth: 2, borderRadius: 18 },
   swatch: { width: 28, height: 28, borderRadius: 14 },
 });

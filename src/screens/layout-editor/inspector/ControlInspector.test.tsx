@@ -3,11 +3,13 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 import type { Control } from '@/src/project/types';
 import { createTestControl, createTestCue, createTestProject } from '@/test/factories';
 import {
+  addControlFromToolbar,
   enterFieldText,
   inspectControl,
   listEditorAddresses,
   queryEditorControl,
   renderLayoutEditor,
+  runAutoAssign,
 } from '@/test/layoutEditorScreen';
 import { pressElement } from '@/test/projectsScreen';
 
@@ -135,6 +137,18 @@ test('Test says so when there is no connection', async () => {
   expect(
     screen.getByText('Not sent. Connect to your computer, then test again.'),
   ).toBeOnTheScreen();
+});
+
+test('a Test that was not sent leaves a new control to Auto-assign', async () => {
+  await renderLayoutEditor(createTestProject(), { isPaired: false });
+  await addControlFromToolbar('Fader');
+  await inspectControl('Fader 1');
+  await pressElement('button', 'Test');
+  await pressElement('button', 'Close inspector');
+
+  await runAutoAssign();
+
+  expect(listEditorAddresses()).toEqual(['CC 0 · Ch 1']);
 });
 
 test('the icon picker finds an icon outside its opening selection', async () => {

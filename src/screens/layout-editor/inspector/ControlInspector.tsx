@@ -45,9 +45,12 @@ export function ControlInspector({
   }
 
   function sendTest(): void {
+    if (!testControl(control.id)) {
+      showNotice('Not sent. Connect to your computer, then test again.', 'warning');
+      return;
+    }
     editor.confirmNumber(control.id);
-    if (testControl(control.id)) showNotice(`Sent ${formatAddress(control)}`);
-    else showNotice('Not sent. Connect to your computer, then test again.', 'warning');
+    showNotice(`Sent ${formatAddress(control)}`);
   }
 
   const menuItems: MenuItem[] = [
@@ -108,7 +111,7 @@ function SettingsPage({
   const form = useControlForm(control);
   return (
     <InspectorColumns hasTwoColumns={hasTwoColumns}>
-      <AppearanceSection form={form} isWide={hasTwoColumns} onOpenPlacement={onOpenPlacement} />
+      <AppearanceSection form={form} onOpenPlacement={onOpenPlacement} />
       <MidiSection form={form} onNumberChosen={onNumberChosen} />
     </InspectorColumns>
   );

@@ -42,6 +42,6 @@ test('names the other control with the same address', () => {
   });
 
   expect(listNumberHints(content, content.controls[0])).toEqual([
-    { text: 'Also used by “Click” on cue 1 (Opener).', isWarning: true },
+    { text: 'Same number as “Click” on cue 1 (Opener).', isWarning: true },
   ]);
 });

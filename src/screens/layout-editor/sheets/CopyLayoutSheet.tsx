@@ -107,6 +107,12 @@ function SourceCueList({ targetCueId, controlCounts, onSelect }: SourceCueListPr
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <Text variant="caption" color="textMuted" style={styles.note}>
+              Copies keep their numbers, so they drive the same things and show a warning triangle.
+              Auto-assign gives them numbers of their own.
+            </Text>
+          }
           renderItem={({ item: cue }) => (
             <Touchable onPress={() => onSelect(cue)} style={styles.row}>
               <RowSeparator />
@@ -124,6 +130,7 @@ function SourceCueList({ targetCueId, controlCounts, onSelect }: SourceCueListPr
 
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: 16, marginTop: 4, marginBottom: 12 },
+  note: { paddingHorizontal: 16, paddingBottom: 12 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
