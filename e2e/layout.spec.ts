@@ -71,6 +71,7 @@ test.describe('a selected 1 × 1 control on a 12 × 8 phone grid', () => {
     });
     await getEmptyCell(page, 2, 2).tap();
     await getButton(page, 'Small button').tap();
+    await getEditorControl(page, 'Button 1').tap({ trial: true });
   });
 
   test('moves when dragged by its centre', async ({ page, touchScreen }) => {
@@ -119,6 +120,29 @@ test('the grid slides to keep an inspected control in the last row in view', asy
   await getButton(page, 'Test').tap({ trial: true });
   // A trial tap fails if another element covers its target.
   await getEditorControl(page, 'Stop').tap({ trial: true });
+});
+
+for (const size of ['tablet', 'tabletPortrait', 'phone'] as const) {
+  test(`a colour swatch is at least 44 pt wide (${size})`, async ({ page }) => {
+    await editProject(page, createPlayStopProject(), { size });
+    await getEditorControl(page, 'Play').tap();
+
+    const box = await page.getByRole('radio', { name: 'pink' }).boundingBox();
+
+    expect(box?.width).toBeGreaterThanOrEqual(44);
+  });
+}
+
+test('the Label field fits above a keyboard on a phone in landscape', async ({ page }) => {
+  await editProject(page, createPlayStopProject(), { size: 'phoneLandscape' });
+  await getEditorControl(page, 'Play').tap();
+  const labelField = page.getByRole('textbox', { name: 'Label' });
+  await labelField.tap();
+
+  // The preview has no keyboard, so the window shrinks to the height that one leaves.
+  await page.setViewportSize({ width: 844, height: 150 });
+
+  await expect(labelField).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a label typed key by key is one undo step', async ({ page }) => {

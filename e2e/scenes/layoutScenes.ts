@@ -1,5 +1,5 @@
 import type { ProjectContent } from '@/src/project/types';
-import { createTestCue, createTestProject } from '@/test/factories';
+import { createTestControl, createTestCue, createTestProject } from '@/test/factories';
 import { generateProject } from '@/test/generateProject';
 import { createProjectUsingNumbers, listNumbers } from '@/test/layoutFixtures';
 
@@ -94,7 +94,14 @@ export const scenes: Scene[] = [
   {
     name: 'layout-adding-shared',
     async show(context) {
-      await editSample(context);
+      const content = createTestProject({
+        cues: [
+          createTestCue({ title: 'Opener' }),
+          createTestCue({ id: 'encore', title: 'Encore' }),
+        ],
+        controls: [createTestControl({ cueId: 'encore', col: 2, w: 3, h: 2 })],
+      });
+      await editProject(context, content);
       await context.page.getByRole('radio', { name: 'All cues' }).tap();
     },
   },
@@ -118,7 +125,7 @@ export const scenes: Scene[] = [
   {
     name: 'layout-inspector-fader',
     async show(context) {
-      await inspectSampleControl(context, 'Piano');
+      await inspectSampleControl(context, 'Filter');
       await context.page.getByRole('textbox', { name: 'Number' }).fill('121');
       await context.page.getByText('Max sends').scrollIntoViewIfNeeded();
     },
@@ -155,16 +162,15 @@ export const scenes: Scene[] = [
   },
   { name: 'layout-auto-assign', show: openAutoAssignForThreeFaders },
   {
-    name: 'layout-auto-assign-result',
-    async show(context) {
-      await openAutoAssignForThreeFaders(context);
-      await getButton(context.page, 'Assign').tap();
-    },
+    name: 'layout-auto-assign-unchanged',
+    show: (context) => openSampleTool(context, 'Auto-assign'),
   },
   {
     name: 'layout-auto-assign-full',
     async show(context) {
       await editProject(context, createProjectUsingNumbers(listNumbers(0, 127)));
+      await getButton(context.page, 'Add').tap();
+      await getButton(context.page, 'Fader').tap();
       await getButton(context.page, 'Auto-assign').tap();
     },
   },
@@ -180,6 +186,15 @@ export const scenes: Scene[] = [
     async show(context) {
       await openSampleTool(context, 'Copy layout');
       await context.page.getByRole('button', { name: 'Opener' }).tap();
+    },
+  },
+  {
+    name: 'layout-duplicate-number',
+    async show(context) {
+      const { page } = context;
+      await editProject(context, createProjectUsingNumbers([20, 20]));
+      await page.getByRole('button', { name: 'duplicate number' }).tap();
+      await getButton(page, 'Test').waitFor();
     },
   },
   {

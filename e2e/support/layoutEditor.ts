@@ -37,6 +37,8 @@ export async function dragFinger(
   start: Locator | Point,
   end: Locator | Point,
 ): Promise<Finger> {
+  // A trial tap waits until the screen takes touches again after a sheet has closed.
+  if (!('x' in start)) await start.tap({ trial: true });
   const startPoint = 'x' in start ? start : await getCenter(start);
   const endPoint = 'x' in end ? end : await getCenter(end);
   const finger = await touchScreen.press(startPoint);

@@ -10,6 +10,7 @@ import {
   getGridMetrics,
 } from '@/src/screens/shared/controls/gridMetrics';
 import { TRANSITION_MS } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/useTheme';
 import { clampToRange } from '@/src/utils/numberRange';
 
 import type { LayoutEditorModel } from '../useLayoutEditor';
@@ -24,13 +25,14 @@ interface EditorGridProps {
 
 /** Sizes the grid to its area, and slides it up to keep the selected control uncovered. */
 export function EditorGrid({ editor, coveredHeight }: EditorGridProps): ReactElement {
+  const { colors } = useTheme();
   const [gridSize, handleLayout] = useMeasuredSize();
   const project = useProjectStore(({ content }) => content.project);
   const metrics = gridSize && getGridMetrics(gridSize, project);
   const { selectedControl } = editor;
 
   const slideDistance =
-    gridSize && metrics && selectedControl
+    gridSize && metrics && selectedControl && coveredHeight > 0
       ? getSlideDistance(getControlFrame(selectedControl, metrics), gridSize.height - coveredHeight)
       : 0;
   const slideStyle = useAnimatedStyle(() => ({
@@ -43,6 +45,7 @@ export function EditorGrid({ editor, coveredHeight }: EditorGridProps): ReactEle
       <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>
         {metrics && <GridSurface editor={editor} metrics={metrics} />}
       </Animated.View>
+      {slideDistance > 0 && <View style={[styles.clipEdge, { backgroundColor: colors.border }]} />}
     </View>
   );
 }
@@ -54,5 +57,6 @@ function getSlideDistance({ top, height }: ControlFrame, visibleHeight: number):
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
+  clipEdge: { position: 'absolute', top: 0, left: 0, right: 0, height: StyleSheet.hairlineWidth },
   gridBounds: { flex: 1, marginHorizontal: GRID_MARGIN.x, marginVertical: GRID_MARGIN.y },
 });

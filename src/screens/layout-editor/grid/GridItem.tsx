@@ -25,6 +25,8 @@ export function GridItem({
       aria-label={label}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onActivate}
+      // Without this, VoiceOver touches the item's centre, which the inspector can cover.
+      onAccessibilityTap={onActivate}
       style={[styles.item, isDimmed && styles.dimmed, style]}
     >
       {children}

@@ -7,6 +7,7 @@ import { clampToRange } from '@/src/utils/numberRange';
 
 import { CORNERS } from './gridDrag';
 
+const HANDLE_SIZE_RATIO = 0.2;
 const HANDLE_SIZE_RANGE = { min: 12, max: 26 };
 
 interface SelectionOutlineProps {
@@ -18,7 +19,7 @@ interface SelectionOutlineProps {
 export function SelectionOutline({ frame, color }: SelectionOutlineProps): ReactElement {
   const { colors } = useTheme();
   const { left, top, width, height } = frame;
-  const handleSize = clampToRange(Math.min(width, height) * 0.3, HANDLE_SIZE_RANGE);
+  const handleSize = clampToRange(Math.min(width, height) * HANDLE_SIZE_RATIO, HANDLE_SIZE_RANGE);
   const handleStyle = {
     width: handleSize,
     height: handleSize,

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { Icon } from '@/src/components/Icon';
+import { ListRow } from '@/src/components/ListRow';
 import { Text } from '@/src/components/Text';
 import { formatNoteName } from '@/src/midi/descriptions';
 import { autoAssignNumbers } from '@/src/project/layout/autoAssign';
@@ -23,6 +24,7 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
   const applyEdit = useApplyEdit();
   const content = useProjectStore((state) => state.content);
   const { id, msgType, channel, number } = form.values;
+  const isNote = msgType === 'note';
 
   function setNumber(value: number): void {
     form.typeField('number', value);
@@ -38,13 +40,14 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
   return (
     <>
       <StepperRow label="Number" value={number} range={DATA_BYTE_RANGE} onChange={setNumber}>
-        <Button label="Auto-assign" variant="plain" onPress={autoAssignNumber} />
-        {msgType === 'note' && (
-          <Text color="textMuted" style={styles.noteName}>
-            {formatNoteName(number)}
-          </Text>
+        {isNote ? (
+          <Text color="textMuted">{formatNoteName(number)}</Text>
+        ) : (
+          <Button label="Auto-assign" variant="plain" onPress={autoAssignNumber} />
         )}
       </StepperRow>
+      {/* A note's name leaves no room for the button beside the stepper. */}
+      {isNote && <ListRow title="Auto-assign" titleColor="tint" onPress={autoAssignNumber} />}
       {listNumberHints(content, form.values).map(({ text, isWarning }) => {
         const color = isWarning ? 'warning' : 'textMuted';
         return (
@@ -61,8 +64,6 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for every name, so that the row does not reflow while the number is stepped.
-  noteName: { minWidth: 42, textAlign: 'right' },
   hint: { flexDirection: 'row', paddingHorizontal: 16, paddingBottom: 8, gap: 6 },
   hintText: { flex: 1 },
 });
