@@ -52,6 +52,18 @@ export function NumberStepper({
   const [typedText, setTypedText] = useState<string | null>(null);
   const [dragStartValue, setDragStartValue] = useState(initialValue);
 
+  // A value that comes from elsewhere, such as a form reset or an undo, replaces the typed text.
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    if (typedText !== null && parseValue(typedText) !== value) setTypedText(null);
+  }
+
+  function parseValue(text: string): number | null {
+    const rawValue = parseDecimal(text);
+    return rawValue === null ? null : normalizeValue(rawValue);
+  }
+
   function setSteppedValue(unclampedValue: number): void {
     const nextValue = normalizeValue(unclampedValue);
     setTypedText(null);
@@ -70,9 +82,9 @@ export function NumberStepper({
   }
 
   function handleChangeText(text: string): void {
-    const typedValue = parseDecimal(text);
+    const typedValue = parseValue(text);
     setTypedText(text);
-    if (typedValue !== null) onChange(normalizeValue(typedValue));
+    if (typedValue !== null) onChange(typedValue);
     else if (text.trim() === '') onClear?.();
   }
 
@@ -92,6 +104,8 @@ export function NumberStepper({
     .onEnd(() => onEditEnd?.());
 
   const text = typedText ?? String(value ?? '');
+  const placeholder = onClear ? 'None' : '';
+  const digitCount = Math.max((text || placeholder).length, MIN_DIGIT_COUNT);
   const digitWidth = DIGIT_WIDTH * Math.min(fontScale, MAX_CONTENT_FONT_SCALE);
   return (
     <View style={styles.stepper}>
@@ -110,15 +124,12 @@ export function NumberStepper({
             onChangeText={handleChangeText}
             onBlur={handleBlur}
             variant="headline"
-            placeholder="–"
+            placeholder={placeholder}
             inputMode={decimalCount > 0 ? 'decimal' : 'numeric'}
             enterKeyHint="done"
             maxLength={7}
             selectTextOnFocus
-            style={[
-              styles.input,
-              { width: digitWidth * Math.max(text.length, MIN_DIGIT_COUNT) + 8 },
-            ]}
+            style={[styles.input, { width: digitWidth * digitCount + 8 }]}
             {...fieldProps}
           />
         </View>

@@ -11,9 +11,9 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/src/theme/tokens';
 import { MAX_CONTENT_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/src/theme/typography';
 import { useTheme } from '@/src/theme/useTheme';
-import { countCodePoints, truncateCodePoints } from '@/src/utils/text';
 
 import { FocusedFieldContext } from './FormScrollView';
+import { limitInsertion } from './limitInsertion';
 
 export interface TextFieldHandle {
   focus: () => void;
@@ -58,10 +58,7 @@ export function TextField({
   }
 
   function handleChangeText(typedText: string): void {
-    // Truncating after an insertion into a full field would delete the end of the user's text.
-    const isFull = countCodePoints(text) >= maxLength;
-    if (isFull && countCodePoints(typedText) > countCodePoints(text)) return;
-    const nextText = truncateCodePoints(typedText, maxLength);
+    const nextText = limitInsertion(text, typedText, maxLength);
     setText(nextText);
     onChangeText(nextText);
   }
