@@ -1,14 +1,20 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconButton } from './Button';
 
-/** Goes back, or to the start screen if a link opened this screen directly. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+/** Returns a function that goes back, or to the start screen if a link opened the caller. */
+export function useNavigateBack(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    // A screen takes touches while it slides out, so a double tap would close the next one too.
+    // Unlike the queued `router.back`, `goBack` changes the focus at once.
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  };
 }
 
 export function BackButton(): ReactElement {
-  return <IconButton icon="chevron-left" label="Back" onPress={navigateBack} />;
+  return <IconButton icon="chevron-left" label="Back" onPress={useNavigateBack()} />;
 }
