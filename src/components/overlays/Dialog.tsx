@@ -31,7 +31,7 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
   const isStacked = actions.length > 2;
   return (
     <Overlay onClose={onClose}>
-      <View style={[styles.container, { marginTop: insets.top }]}>
+      <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <FloatingCard
           role="dialog"
           aria-label={title}

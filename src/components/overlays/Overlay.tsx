@@ -8,43 +8,60 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
-import { useFadeInStyle } from '@/src/hooks/useFadeInStyle';
+import { useDelayedValue } from '@/src/hooks/useDelayedValue';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+import { TRANSITION_MS } from '@/src/theme/tokens';
 import { BackgroundContext, useTheme } from '@/src/theme/useTheme';
 
 import { AboveKeyboard } from '../AboveKeyboard';
+import { DOUBLE_TAP_INTERVAL_MS, TouchBlocker } from '../TouchBlocker';
 
-/** On Android, Gesture Handler passes touches through a view that has no background. */
-const INVISIBLE_SCRIM = 'rgba(0, 0, 0, 0.01)';
+const FADE_IN = FadeIn.duration(TRANSITION_MS);
+const FADE_OUT = FadeOut.duration(TRANSITION_MS);
 
 /** The open overlays by id, lowest first. */
 type Layers = ReadonlyMap<string, ReactNode>;
 
 const SetLayersContext = createContext<((update: (layers: Layers) => Layers) => void) | null>(null);
 
-/** Draws the open overlays above `children`. Screen readers reach only the top layer. */
+/** Draws the open overlays above `children`. Touches and screen readers reach only the top one. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [layers, setLayers] = useState<Layers>(new Map());
+  const hasLayers = layers.size > 0;
+  const topLayerId = [...layers.keys()].at(-1);
+  // The second tap of a double tap must not reach what the first one revealed, such as a cue in a
+  // sheet that opens or a live control under one that closes.
+  const isChangingLayer = useDelayedValue(topLayerId, DOUBLE_TAP_INTERVAL_MS) !== topLayerId;
+
   return (
     <SetLayersContext value={setLayers}>
       <View style={styles.fill}>
-        <View aria-hidden={layers.size > 0} collapsable={false} style={styles.fill}>
+        <View aria-hidden={hasLayers} collapsable={false} style={styles.fill}>
           {children}
         </View>
-        {[...layers].map(([id, content], index) => (
-          <View
-            key={id}
-            aria-hidden={index < layers.size - 1}
-            collapsable={false}
-            style={StyleSheet.absoluteFill}
-          >
-            {content}
-          </View>
-        ))}
+        {hasLayers && <TouchBlocker />}
+        <View aria-hidden={!hasLayers} collapsable={false} style={styles.layerArea}>
+          {/* Always mounted, because it misses a keyboard that appeared before it did. */}
+          <AboveKeyboard>
+            <View collapsable={false} style={styles.layerStack}>
+              {[...layers].map(([id, content]) => (
+                <View
+                  key={id}
+                  aria-hidden={id !== topLayerId}
+                  collapsable={false}
+                  style={StyleSheet.absoluteFill}
+                >
+                  {content}
+                </View>
+              ))}
+            </View>
+          </AboveKeyboard>
+        </View>
+        {isChangingLayer && <TouchBlocker />}
       </View>
     </SetLayersContext>
   );
@@ -68,7 +85,7 @@ export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): n
     const content = (
       <BackgroundContext value="surface">
         <Scrim isDimmed={isDimmed} onPress={onClose} />
-        <AboveKeyboard>{children}</AboveKeyboard>
+        {children}
       </BackgroundContext>
     );
     setLayers((layers) => new Map(layers).set(id, content));
@@ -84,15 +101,24 @@ export function Overlay({ onClose, isDimmed = true, children }: OverlayProps): n
 
 function Scrim({ isDimmed, onPress }: { isDimmed: boolean; onPress: () => void }): ReactElement {
   const { colors } = useTheme();
-  const fadeInStyle = useFadeInStyle();
-  const backgroundColor = isDimmed ? colors.scrim : INVISIBLE_SCRIM;
+  // The layer ends at the keyboard, and the scrim continues behind it.
+  const frame = [StyleSheet.absoluteFill, { minHeight: useWindowDimensions().height }];
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor }, fadeInStyle]}>
-      <Pressable role="button" aria-label="Dismiss" onPress={onPress} style={styles.fill} />
-    </Animated.View>
+    <>
+      {isDimmed && (
+        <Animated.View
+          entering={FADE_IN}
+          exiting={FADE_OUT}
+          style={[frame, { backgroundColor: colors.scrim }]}
+        />
+      )}
+      <Pressable role="button" aria-label="Dismiss" onPress={onPress} style={frame} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  layerArea: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layerStack: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -9,6 +9,7 @@ import {
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
+  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -26,6 +27,8 @@ import { Overlay } from './Overlay';
 
 const DISMISS_DRAG_DISTANCE = 96;
 const SLIDE_TIMING = { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) };
+const SLIDE_OUT = SlideOutDown.duration(TRANSITION_MS);
+const WINDOW_MARGIN = 12;
 
 interface SheetPanelProps extends HeaderBarProps {
   title: string;
@@ -99,7 +102,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { isSplit } = useWindowLayout();
   const margins = {
-    paddingTop: insets.top + 12,
+    paddingTop: insets.top + WINDOW_MARGIN,
+    paddingBottom: isSplit ? insets.bottom + WINDOW_MARGIN : 0,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -107,7 +111,10 @@ export function Sheet({
 
   return (
     <Overlay onClose={panelProps.onClose}>
-      <View style={[styles.container, isSplit && styles.centeredContainer, margins]}>
+      <Animated.View
+        exiting={SLIDE_OUT}
+        style={[styles.container, isSplit && styles.centeredContainer, margins]}
+      >
         <SheetPanel
           {...panelProps}
           style={[
@@ -117,7 +124,7 @@ export function Sheet({
             isFullHeight && styles.fullHeight,
           ]}
         />
-      </View>
+      </Animated.View>
     </Overlay>
   );
 }
@@ -129,7 +136,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  centeredContainer: { justifyContent: 'center', paddingBottom: 32 },
+  centeredContainer: { justifyContent: 'center' },
   panel: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
