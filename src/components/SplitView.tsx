@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useDelayedValue } from '@/src/hooks/useDelayedValue';
 import { TRANSITION_MS } from '@/src/theme/tokens';
 import { useTheme } from '@/src/theme/useTheme';
 
@@ -26,13 +27,15 @@ export function SplitView({
   const clipStyle = useAnimatedStyle(() => ({
     width: withTiming(isCollapsed ? 0 : sidebarWidth, { duration: TRANSITION_MS }),
   }));
+  // A sidebar that is only clipped would still take the keyboard focus and render.
+  const isOutOfView = useDelayedValue(isCollapsed, TRANSITION_MS) && isCollapsed;
 
   return (
     <View style={styles.splitView}>
       {sidebar && (
         <Animated.View aria-hidden={isCollapsed} style={[styles.clip, clipStyle]}>
           <View style={[styles.sidebar, { width: sidebarWidth, borderColor: colors.border }]}>
-            <Pane innerEdge="right">{sidebar}</Pane>
+            <Pane innerEdge="right">{!isOutOfView && sidebar}</Pane>
           </View>
         </Animated.View>
       )}
