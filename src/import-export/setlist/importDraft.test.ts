@@ -25,3 +25,9 @@ test('toggleHeaderRow makes the header the first body row', () => {
 test('toggleHeaderRow is its own inverse', () => {
   expect(toggleHeaderRow(toggleHeaderRow(draft))).toEqual(draft);
 });
+
+test('toggleHeaderRow pads a one-cell title to the width of the table', () => {
+  const draft = createImportDraft(readTable('Friday\nOpener,120\nStorm,96\nTide,80\nBows'));
+
+  expect(toggleHeaderRow(draft).table.headerRow?.cells).toEqual(['Friday', '']);
+});

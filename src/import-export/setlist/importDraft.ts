@@ -47,8 +47,15 @@ export function setColumnRole(
 /** Makes the header the first body row, or the reverse. */
 export function toggleHeaderRow({ table, roles }: ImportDraft): ImportDraft {
   const { headerRow, bodyRows } = table;
-  const rows = headerRow
-    ? { headerRow: null, bodyRows: [headerRow, ...bodyRows] }
-    : { headerRow: bodyRows[0] ?? null, bodyRows: bodyRows.slice(1) };
-  return { table: { ...table, ...rows }, roles };
+  if (headerRow) {
+    return { table: { ...table, headerRow: null, bodyRows: [headerRow, ...bodyRows] }, roles };
+  }
+  const [firstRow, ...laterRows] = bodyRows;
+  if (!firstRow) return { table, roles };
+  // A one-cell title is padded, because rows with more cells than the header are left out.
+  const cells =
+    firstRow.cells.length === 1
+      ? roles.map((_, index) => firstRow.cells[index] ?? '')
+      : firstRow.cells;
+  return { table: { ...table, headerRow: { ...firstRow, cells }, bodyRows: laterRows }, roles };
 }
