@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { getActivationProps } from './activationProps';
+
 /** A performer may rest a finger on a button and lift it on the beat. */
 const MAX_TAP_DURATION_MS = 10 * 60 * 1000;
 
@@ -43,12 +45,20 @@ function GestureTouchable({
   ...props
 }: TouchableProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
+
+  function handlePress(): void {
+    if (!disabled) onPress();
+  }
+
   const tap = Gesture.Tap()
     .enabled(!disabled)
     .maxDuration(MAX_TAP_DURATION_MS)
     .runOnJS(true)
     .onBegin(() => setIsPressed(true))
-    .onStart(() => onPress())
+    // Not `onStart`: on iOS a tap never activates if a second finger lands on the same button.
+    .onTouchesUp(({ numberOfTouches }) => {
+      if (numberOfTouches === 0) handlePress();
+    })
     .onFinalize(() => setIsPressed(false));
 
   return (
@@ -57,8 +67,7 @@ function GestureTouchable({
         accessible
         role="button"
         aria-disabled={disabled}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={disabled ? undefined : () => onPress()}
+        {...getActivationProps(handlePress)}
         style={[style, isPressed && styles.pressed, disabled && styles.disabled]}
         {...props}
       />

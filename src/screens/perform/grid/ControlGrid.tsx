@@ -1,4 +1,5 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
@@ -20,19 +21,24 @@ export function ControlGrid(): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const metrics = useMemo(() => size && getGridMetrics(size, content.project), [size, content]);
   const nextCueId = useAdjacentCues().nextCue?.id ?? null;
+  const releaseHeldControls = usePerformStore((state) => state.releaseHeldControls);
+
+  // A grid that is covered or unmounted may never see its fingers lift.
+  useFocusEffect(useCallback(() => releaseHeldControls, [releaseHeldControls]));
 
   // Deferring both ids also keeps the unmounting of the old layer out of the cue change.
   const layerCueIds = new Set([
-    null,
     useDeferredValue(currentCueId),
     useDeferredValue(nextCueId),
     currentCueId,
   ]);
+  // A view that changes its order is detached for a moment, which cancels the touches on it.
+  const orderedCueIds = [null, ...[...layerCueIds].filter((id) => id !== null).sort()];
 
   return (
     <View testID="control-grid-area" onLayout={handleLayout} style={styles.grid}>
       {metrics &&
-        [...layerCueIds].map((cueId) => {
+        orderedCueIds.map((cueId) => {
           const isHidden = cueId !== null && cueId !== currentCueId;
           return (
             <View

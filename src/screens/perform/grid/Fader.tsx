@@ -56,11 +56,13 @@ export const Fader = memo(function Fader({ control, metrics }: LiveControlProps)
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={getAccessibilityLabel(control, isUndelivered)}
         aria-valuemin={Math.min(control.min, control.max)}
         aria-valuemax={Math.max(control.min, control.max)}
         aria-valuenow={shownValue}
+        aria-valuetext={String(shownValue)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepFader}
         style={getTouchTargetStyle(control, metrics)}

@@ -2,14 +2,13 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { getActivationProps } from '@/src/components/activationProps';
 import { usePerformStore, useProjectSession } from '@/src/runtime/projectContext';
 import { getControlFrame } from '@/src/screens/shared/controls/gridMetrics';
 import { PadFace } from '@/src/screens/shared/controls/PadFace';
 
 import { createPadGesture } from './controlGestures';
 import { getAccessibilityLabel, getTouchTargetStyle, type LiveControlProps } from './liveControl';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** A live button, small button or toggle. */
 export const Pad = memo(function Pad({ control, metrics }: LiveControlProps): ReactElement {
@@ -35,8 +34,7 @@ export const Pad = memo(function Pad({ control, metrics }: LiveControlProps): Re
         role={isToggle ? 'switch' : 'button'}
         aria-label={getAccessibilityLabel(control, isUndelivered)}
         aria-checked={isToggle ? latched : undefined}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={tapControl}
+        {...getActivationProps(tapControl)}
         style={getTouchTargetStyle(control, metrics)}
       >
         <PadFace

@@ -4,6 +4,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getFaderFraction } from '@/src/perform/faderValue';
 import type { PerformStore } from '@/src/perform/types';
 import type { Control } from '@/src/project/types';
 import { playSelectionHaptic } from '@/src/services/haptics';
@@ -49,11 +50,18 @@ interface FaderTrack {
 /** Drags relatively, so a touch never makes the level jump. The fill moves on the UI thread. */
 export function createFaderGesture(
   performStore: PerformStore,
-  { id, orientation }: Control,
+  control: Control,
   { fraction, isDragging, trackLength }: FaderTrack,
 ): PanGesture {
   const { pressControl, moveFader, releaseControl } = performStore.getState();
+  const { id, orientation } = control;
   const travel = Math.max(trackLength, MIN_FADER_TRAVEL);
+
+  // The store ignores a drag that starts as the fader's cue leaves, so the fill may have diverged.
+  function endDrag(): void {
+    releaseControl(id);
+    fraction.set(getFaderFraction(control, performStore.getState().getControlState(id).value));
+  }
 
   return Gesture.Pan()
     .withTestId(id)
@@ -69,5 +77,5 @@ export function createFaderGesture(
       fraction.set(clamp(fraction.get() + distance / travel, 0, 1));
       scheduleOnRN(moveFader, id, fraction.get());
     })
-    .onFinalize(() => scheduleOnRN(releaseControl, id));
+    .onFinalize(() => scheduleOnRN(endDrag));
 }

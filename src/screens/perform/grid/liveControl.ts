@@ -1,6 +1,7 @@
+import type { ViewStyle } from 'react-native';
+
 import type { Control, ControlKind } from '@/src/project/types';
 import type { GridMetrics } from '@/src/screens/shared/controls/gridMetrics';
-import type { ViewStyle } from 'react-native';
 
 export interface LiveControlProps {
   control: Control;

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getActivationProps } from '@/src/components/activationProps';
 import { ButtonSurface } from '@/src/components/ButtonSurface';
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
@@ -31,7 +32,6 @@ export function UnlockButton({ hasLabel, onUnlock, onTap }: UnlockButtonProps): 
   const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
 
   const hold = Gesture.LongPress()
-    .withTestId('unlock')
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_FINGER_DRIFT)
     .runOnJS(true)
@@ -50,8 +50,7 @@ export function UnlockButton({ hasLabel, onUnlock, onTap }: UnlockButtonProps): 
         accessible
         role="button"
         aria-label="Locked. Press and hold to unlock"
-        accessibilityActions={[{ name: 'unlock', label: 'Unlock' }]}
-        onAccessibilityAction={onUnlock}
+        {...getActivationProps(onUnlock)}
       >
         <ButtonSurface variant="glass" style={[styles.surface, hasLabel && styles.labelledSurface]}>
           <Animated.View
