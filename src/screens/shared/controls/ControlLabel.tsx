@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, Text, type TextStyle } from 'react-native';
+import { type StyleProp, StyleSheet, Text, type TextStyle, View } from 'react-native';
 
 import { FONT_WEIGHTS } from '@/src/theme/typography';
 
@@ -14,8 +14,8 @@ interface ControlLabelProps {
 
 /** The size of a control sets its text size, so the system text scale does not apply. */
 export function ControlLabel({ label, fit, color, style }: ControlLabelProps): ReactElement {
-  const { fontSize, lineCount } = fit;
-  return (
+  const { fontSize, lineCount, rotatedBox } = fit;
+  const text = (
     <Text
       allowFontScaling={false}
       numberOfLines={lineCount}
@@ -28,4 +28,16 @@ export function ControlLabel({ label, fit, color, style }: ControlLabelProps): R
       {label}
     </Text>
   );
+
+  if (!rotatedBox) return text;
+  return (
+    <View style={[styles.box, rotatedBox]}>
+      <View style={[styles.rotated, { width: rotatedBox.height }]}>{text}</View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+  rotated: { transform: [{ rotate: '-90deg' }] },
+});
