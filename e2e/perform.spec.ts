@@ -90,7 +90,14 @@ test('two faders and a button played at once reach the bridge', async ({
   const lastMessageOfEachRun = messages.filter(
     (message, index) => !messages[index + 1]?.startsWith(message.slice(0, 5)),
   );
-  expect(lastMessageOfEachRun).toEqual(['B0 14 7F', '90 24 64', 'B0 15 64', '80 24 00']);
+  expect(lastMessageOfEachRun).toEqual([
+    'B0 14 7F',
+    '90 24 64',
+    'B0 15 64',
+    '80 24 00',
+    'B0 14 7F',
+    'B0 15 64',
+  ]);
 });
 
 test('touching a fader does not move it', async ({ page, bridge, touchScreen }) => {
@@ -140,6 +147,72 @@ test('a shared button stays held across a cue change', async ({ page, bridge, to
   await heldFinger.lift();
 
   expect(await readOutput(page, bridge)).toEqual(['90 24 64', 'C0 05', '80 24 00']);
+});
+
+test('Next tapped with two fingers advances once', async ({ page, bridge, touchScreen }) => {
+  await openShow(page, bridge.port);
+  const center = await getCenter(getButton(page, 'Next cue: Ballad'));
+  const firstFinger = await touchScreen.press(center);
+  const secondFinger = await touchScreen.press({ x: center.x + 40, y: center.y });
+
+  await firstFinger.lift();
+  await secondFinger.lift();
+
+  expect(await readOutput(page, bridge)).toEqual([]);
+  await expect(page.getByText('Cue 2 of 3')).toBeVisible();
+});
+
+test('sliding off Next cancels it', async ({ page, bridge, touchScreen }) => {
+  await openShow(page, bridge.port);
+  const finger = await touchScreen.press(getButton(page, 'Next cue: Ballad'));
+
+  await finger.moveBy({ x: 0, y: 80 });
+  await finger.lift();
+
+  expect(await readOutput(page, bridge)).toEqual([]);
+  await expect(page.getByText('Cue 1 of 3')).toBeVisible();
+});
+
+test.describe('the second tap of a double tap', () => {
+  /** Stops the page's timers, so the taps are within the interval on a machine of any speed. */
+  async function doubleTap(page, point) {
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+    await page.touchscreen.tap(point.x, point.y);
+    await page.clock.runFor(250);
+    await page.touchscreen.tap(point.x, point.y);
+    await page.clock.resume();
+  }
+
+  async function openShowWithToggle(page, size) {
+    const toggle = createTestControl({ kind: 'toggle', label: 'Click', w: 8, h: 6 });
+    const content = createTestProject({ cues: [...show.cues], controls: [toggle] });
+    await page.clock.install();
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await openApp(page, { size, projects: [content], path: `/project/${content.project.id}` });
+  }
+
+  async function getReachableCenter(locator) {
+    await locator.hover();
+    return getCenter(locator);
+  }
+
+  test('does not reach the control under a sheet that closes', async ({ page }) => {
+    await openShowWithToggle(page, 'phone');
+    await getButton(page, 'Show setlist').tap();
+
+    await doubleTap(page, await getReachableCenter(page.getByRole('button', { name: /^Cue 3:/ })));
+
+    await expect(page.getByRole('switch', { name: 'Click' })).not.toBeChecked();
+  });
+
+  test('does not reach Next, which replaces Done', async ({ page }) => {
+    await openShowWithToggle(page, 'tablet');
+    await getButton(page, 'Edit').tap();
+
+    await doubleTap(page, await getReachableCenter(getButton(page, 'Done')));
+
+    await expect(getButton(page, 'Next cue: Ballad')).toBeVisible();
+  });
 });
 
 test('a silent link releases a held note without replaying later presses', async ({

@@ -1,6 +1,11 @@
 import { createSampleProject } from '@/src/project/sample/createSampleProject';
 import type { ProjectContent } from '@/src/project/types';
-import { createTestCue, createTestProject, createTestUuid } from '@/test/factories';
+import {
+  createTestControl,
+  createTestCue,
+  createTestProject,
+  createTestUuid,
+} from '@/test/factories';
 import { generateProject } from '@/test/generateProject';
 
 import type { OpenAppOptions } from '../support/openApp';
@@ -114,6 +119,14 @@ export const scenes: Scene[] = [
   },
   { name: 'perform-no-cues', show: (context) => openProject(context, createTestProject()) },
   {
+    name: 'perform-only-controls',
+    show: (context) =>
+      openProject(
+        context,
+        createTestProject({ controls: [createTestControl({ label: 'Play', w: 2, h: 2 })] }),
+      ),
+  },
+  {
     name: 'perform-no-controls',
     show: (context) =>
       openProject(
@@ -128,10 +141,7 @@ export const scenes: Scene[] = [
     name: 'perform-notes',
     async show(context) {
       await openProject(context, createExtremeProject());
-      await context.page
-        .getByRole('button', { name: /^Notes for/ })
-        .first()
-        .tap();
+      await context.page.getByRole('button', { name: /^1 The Night/ }).tap();
     },
   },
 ];

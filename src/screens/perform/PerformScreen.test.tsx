@@ -1,6 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useKeyEventListener } from 'expo-key-event';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
   createTestControl,
@@ -25,8 +27,8 @@ const cues = [
   createTestCue({ title: 'Finale' }),
 ];
 
-async function renderShow({ project = {}, ...options } = {}) {
-  const show = createTestProject({ project, cues, controls: [noteButton, fader] });
+async function renderShow({ content = {}, ...options } = {}) {
+  const show = createTestProject({ cues, controls: [noteButton, fader], ...content });
   const app = await renderApp({
     url: `/project/${show.project.id}`,
     projects: [show],
@@ -44,6 +46,18 @@ async function pressButton(name) {
 function pressKey(event) {
   const [listener] = useKeyEventListener.mock.lastCall;
   act(() => listener(event));
+}
+
+/** Sends what a double tap sends under VoiceOver or TalkBack. */
+function activateWithScreenReader(name) {
+  const eventName = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
+  fireEvent(screen.getByRole('button', { name }), eventName);
+}
+
+async function dragFaderUp(control, distance) {
+  const events = [{ translationY: 0 }, { translationY: 0 }, { translationY: -distance }];
+  act(() => fireGestureHandler(getByGestureTestId(control.id), events));
+  await advanceTime(100);
 }
 
 describe('cues', () => {
@@ -75,6 +89,39 @@ describe('cues', () => {
     await pressButton(/^Cue 3: Finale/);
 
     expect(screen.getByRole('button', { name: 'Next cue: End of setlist' })).toBeDisabled();
+  });
+
+  test('a screen reader reads the title, details and notes in the header', async () => {
+    await renderShow();
+
+    await pressButton('Next cue: Ballad');
+
+    expect(screen.getByRole('button', { name: '2 Ballad' })).toHaveAccessibleName(
+      /72 BPM.*B♭ major.*Piano alone/,
+    );
+  });
+
+  test('Next says so when the show has no cues', async () => {
+    await renderShow({ content: { cues: [], controls: [] } });
+
+    expect(screen.getByRole('button', { name: 'Next cue: No cues' })).toBeDisabled();
+  });
+
+  test('a show with only controls offers to add a cue', async () => {
+    await renderShow({ content: { cues: [] }, size: 'phone' });
+
+    await pressButton('Add a cue');
+
+    expect(screen.getByRole('heading', { name: 'New cue' })).toBeOnTheScreen();
+  });
+
+  test('a collapsed sidebar has no rows that could take the focus', async () => {
+    await renderShow();
+
+    await pressButton('Hide setlist');
+    await advanceTime(220);
+
+    expect(screen.queryByLabelText(/^Cue 1:/, { includeHiddenElements: true })).toBeNull();
   });
 
   test('Send delivers the cue that was restored', async () => {
@@ -122,7 +169,7 @@ describe('cues', () => {
   });
 
   test('two GO presses 80 ms apart advance once', async () => {
-    const { transport } = await renderShow({ project: { cueTriggerMode: 'go' } });
+    const { transport } = await renderShow({ content: { project: { cueTriggerMode: 'go' } } });
 
     await pressButton('GO: Opener');
     await advanceTime(80);
@@ -136,11 +183,33 @@ describe('controls', () => {
   test('a screen reader can raise a fader', async () => {
     const { transport } = await renderShow();
 
-    fireEvent(screen.getByRole('slider', { name: 'Piano' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Piano' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
     expect(transport.sentMessages).toEqual([[0xb0, 21, 8]]);
+  });
+
+  test('a screen reader can play a button', async () => {
+    const { transport } = await renderShow();
+
+    activateWithScreenReader('Hit');
+
+    expect(transport.sentMessages).toEqual([
+      [0x90, 60, 127],
+      [0x80, 60, 0],
+    ]);
+  });
+
+  test('a drag that was ignored does not make the next one jump', async () => {
+    const balladFader = { ...fader, cueId: cues[1].id };
+    const { transport } = await renderShow({ content: { controls: [balladFader] } });
+    await dragFaderUp(balladFader, 100);
+    await pressButton('Next cue: Ballad');
+
+    await dragFaderUp(balladFader, 5);
+
+    expect(transport.sentMessages.at(-1)).toEqual([0xb0, 21, 5]);
   });
 
   test('a control that is pressed without a connection is marked as not sent', async () => {
@@ -176,12 +245,30 @@ describe('stage', () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
+  test.each([
+    ['stage', 'dark'],
+    ['system', 'unspecified'],
+  ])('the %s theme sets the native colour scheme to %s', async (theme, expectedScheme) => {
+    const { services } = await renderShow({ settings: { theme } });
+
+    expect(services.setNativeColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+  });
+
   test.each(['Edit', 'Back'])('locking hides %s', async (buttonName) => {
     await renderShow();
 
     await pressButton('Lock the stage');
 
     expect(screen.queryByRole('button', { name: buttonName })).toBeNull();
+  });
+
+  test('a screen reader can unlock the stage', async () => {
+    await renderShow();
+    await pressButton('Lock the stage');
+
+    activateWithScreenReader('Locked. Press and hold to unlock');
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
 
   test('Panic works while the stage is locked', async () => {
@@ -221,3 +308,33 @@ describe('stage', () => {
     expect(screen.getByText('Cue 1 of 3')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('Android’s back button', () => {
+    async function pressBackButton() {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceTime(0);
+    }
+
+    test('closes the show', async () => {
+      await renderShow();
+
+      await pressBackButton();
+
+      expect(screen.queryByRole('button', { name: 'Panic' })).toBeNull();
+    });
+
+    test.each([
+      ['does nothing while the stage is locked', ['Lock the stage']],
+      ['closes a sheet while the stage is locked', ['Lock the stage', 'Search setlist']],
+      ['leaves edit mode', ['Edit']],
+    ])('%s', async (_description, buttonNames) => {
+      await renderShow();
+      for (const buttonName of buttonNames) await pressButton(buttonName);
+
+      await pressBackButton();
+
+      expect(screen.getByRole('button', { name: 'Panic' })).toBeOnTheScreen();
+    });
+  });
+}

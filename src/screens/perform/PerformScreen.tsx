@@ -1,15 +1,18 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/src/components/Screen';
 import { SplitView } from '@/src/components/SplitView';
+import { DOUBLE_TAP_INTERVAL_MS, TouchBlocker } from '@/src/components/TouchBlocker';
 import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
+import { useDelayedValue } from '@/src/hooks/useDelayedValue';
 import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { usePerformStore } from '@/src/runtime/projectContext';
 import { LayoutEditor } from '@/src/screens/layout-editor/LayoutEditor';
 
+import { CueNotesSheet } from './header/CueNotesSheet';
 import { PedalListener } from './PedalListener';
 import { getPerformLayout, SIDEBAR_WIDTH } from './performLayout';
 import { SearchSheet } from './setlist/SearchSheet';
@@ -21,9 +24,9 @@ export function PerformScreen(): ReactElement {
   const isEditing = usePerformStore((state) => state.isEditing);
   const isLocked = usePerformStore((state) => state.isLocked);
   const setEditing = usePerformStore((state) => state.setEditing);
-  const releaseHeldControls = usePerformStore((state) => state.releaseHeldControls);
+  const isLeavingEditor = useDelayedValue(isEditing, DOUBLE_TAP_INTERVAL_MS) && !isEditing;
   const [isSidebarCollapsed, setIsSidebarCollapsed] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'setlist' | 'search' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'setlist' | 'search' | 'notes' | null>(null);
   const isFocused = useIsFocused();
   const windowLayout = useWindowLayout();
   const isSidebarVisible = windowLayout.isSplit && !isSidebarCollapsed;
@@ -32,9 +35,6 @@ export function PerformScreen(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // The back button leaves edit mode, and does nothing while the stage is locked.
   useAndroidBackButton(() => setEditing(false), isFocused && (isEditing || isLocked));
-  useEffect(() => {
-    if (!isFocused) releaseHeldControls();
-  }, [isFocused, releaseHeldControls]);
 
   const openSetlist = isSidebarVisible ? null : () => setOpenSheet('setlist');
   const openSearch = (): void => setOpenSheet('search');
@@ -61,9 +61,13 @@ export function PerformScreen(): ReactElement {
             }
             onOpenSetlist={openSetlist}
             onSearch={openSearch}
+            onOpenNotes={() => setOpenSheet('notes')}
           />
         )}
       </SplitView>
+      {/* Next appears where Done was, so a double tap on Done would send a cue. */}
+      {isLeavingEditor && <TouchBlocker />}
+      {openSheet === 'notes' && <CueNotesSheet onClose={closeSheet} />}
       {openSheet === 'setlist' && <SetlistSheet onSearch={openSearch} onClose={closeSheet} />}
       {openSheet === 'search' && <SearchSheet onClose={closeSheet} />}
       {isFocused && !isEditing && openSheet !== 'search' && <PedalListener />}

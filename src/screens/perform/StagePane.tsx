@@ -12,7 +12,7 @@ import { StageBar, type StageBarProps } from './header/StageBar';
 
 /** The detail pane outside edit mode. Everything around the grid has a fixed height. */
 export function StagePane(props: StageBarProps): ReactElement {
-  const { layout, onOpenSetlist } = props;
+  const { layout, onOpenSetlist, onOpenNotes } = props;
   const { isSplit } = useWindowLayout();
   const showsMessages = useSettingsStore((state) => state.settings.showsMessagesWhilePerforming);
 
@@ -20,7 +20,11 @@ export function StagePane(props: StageBarProps): ReactElement {
     <View style={[styles.pane, isSplit && styles.tabletPane]}>
       <StageBar {...props} />
       {layout !== 'short' && (
-        <CueHeader isWide={layout === 'wide'} onOpenSetlist={isSplit ? null : onOpenSetlist} />
+        <CueHeader
+          isWide={layout === 'wide'}
+          onOpenSetlist={isSplit ? null : onOpenSetlist}
+          onOpenNotes={onOpenNotes}
+        />
       )}
       <ControlGrid />
       {showsMessages && <LatestMessages />}

@@ -1,4 +1,4 @@
-import { getPerformLayout } from './performLayout';
+import { getPerformLayout, isBarCompact } from './performLayout';
 
 const split = { isSplit: true, isShort: false };
 
@@ -14,3 +14,12 @@ test.each([
     expect(getPerformLayout(windowWidth, windowLayout, isSidebarVisible)).toBe(expectedLayout);
   },
 );
+
+test.each([
+  ['narrow', 375, true],
+  ['narrow', 390, false],
+  ['short', 667, true],
+  ['short', 844, false],
+] as const)('isBarCompact for the %s layout at %i pt is %s', (layout, windowWidth, expected) => {
+  expect(isBarCompact(layout, windowWidth)).toBe(expected);
+});

@@ -12,20 +12,24 @@ import { CueNotesButton } from './CueNotesButton';
 import { CueTitle } from './CueTitle';
 import { SendCueButton } from './SendCueButton';
 import { StatusLine } from './StatusLine';
+import { useStageNotice } from './useStageNotice';
 
 interface CueHeaderProps {
   isWide: boolean;
   onOpenSetlist: (() => void) | null;
+  onOpenNotes: () => void;
 }
 
 /** The current cue above the grid. Its height is fixed, so the grid never moves. */
-export function CueHeader({ isWide, onOpenSetlist }: CueHeaderProps): ReactElement {
+export function CueHeader({ isWide, onOpenSetlist, onOpenNotes }: CueHeaderProps): ReactElement {
   const cue = useCurrentCue();
+  const hasStatusText = useStageNotice() !== null || Boolean(cue?.notes);
+  const openNotes = cue && onOpenNotes;
 
   if (isWide) {
     return (
       <View style={[styles.row, styles.wideHeader]}>
-        <CueNotesButton cue={cue}>
+        <CueNotesButton onPress={openNotes}>
           <View style={styles.row}>
             <View style={styles.title}>
               <CueTitle cue={cue} variant="largeTitle" />
@@ -42,7 +46,7 @@ export function CueHeader({ isWide, onOpenSetlist }: CueHeaderProps): ReactEleme
   return (
     <View style={styles.narrowHeader}>
       <View style={[styles.row, styles.narrowTitleRow]}>
-        <CueNotesButton cue={cue}>
+        <CueNotesButton onPress={openNotes}>
           <CueTitle cue={cue} variant="title" />
           {cue && formatCueSummary(cue) !== '' && (
             <Text color="textMuted" numberOfLines={1} allowFontScaling={false}>
@@ -55,7 +59,7 @@ export function CueHeader({ isWide, onOpenSetlist }: CueHeaderProps): ReactEleme
           <IconButton icon="format-list-numbered" label="Show setlist" onPress={onOpenSetlist} />
         )}
       </View>
-      <CueNotesButton cue={cue}>
+      <CueNotesButton onPress={hasStatusText ? openNotes : null}>
         <StatusLine defaultText={cue?.notes} variant="subhead" />
       </CueNotesButton>
     </View>
@@ -78,7 +82,7 @@ function DetailChips({ cue }: { cue: Cue }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wideHeader: { height: 76, paddingLeft: 4 },
+  wideHeader: { height: 76, alignItems: 'flex-start', paddingVertical: 4, paddingLeft: 4 },
   narrowHeader: { height: 86, paddingLeft: 4 },
   narrowTitleRow: { height: 58 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useNavigateBack } from '@/src/components/BackButton';
 import { Button, IconButton } from '@/src/components/Button';
 import { MenuButton, type MenuItem } from '@/src/components/overlays/MenuButton';
 import { useNoticeStore } from '@/src/runtime/appContext';
@@ -11,18 +12,20 @@ import { UnlockButton } from './UnlockButton';
 
 interface ModeButtonsProps {
   layout: PerformLayout;
+  isCompact: boolean;
   onSearch: () => void;
 }
 
 /** Lock and Edit. What does not fit the bar moves into a menu. */
-export function ModeButtons({ layout, onSearch }: ModeButtonsProps): ReactElement {
+export function ModeButtons({ layout, isCompact, onSearch }: ModeButtonsProps): ReactElement {
   const isLocked = usePerformStore((state) => state.isLocked);
   const setLocked = usePerformStore((state) => state.setLocked);
   const setEditing = usePerformStore((state) => state.setEditing);
   const showNotice = useNoticeStore((state) => state.showNotice);
+  const navigateBack = useNavigateBack();
 
   function showUnlockHint(): void {
-    showNotice('Locked. Press and hold the lock to unlock.');
+    showNotice('Locked. Hold the lock to unlock.');
   }
 
   function lockStage(): void {
@@ -49,8 +52,14 @@ export function ModeButtons({ layout, onSearch }: ModeButtonsProps): ReactElemen
     onPress: lockStage,
   };
   const edit: MenuItem = { label: 'Edit', icon: 'pencil-outline', onPress: () => setEditing(true) };
+  const back: MenuItem = { label: 'Back to shows', icon: 'chevron-left', onPress: navigateBack };
 
-  if (layout === 'short') return <MenuButton label="More" items={[search, lock, edit]} />;
+  if (layout === 'short' && isCompact) {
+    return <MenuButton label="More" items={[search, lock, edit, back]} />;
+  }
+  if (layout === 'short' || isCompact) {
+    return <MenuButton label="More" items={[search, lock, edit]} />;
+  }
   return (
     <>
       {layout === 'wide' ? (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BackButton } from '@/src/components/BackButton';
 import { IconButton } from '@/src/components/Button';
 import { usePerformStore } from '@/src/runtime/projectContext';
 import { ConnectionBadge } from '@/src/screens/connection/ConnectionBadge';
 
-import type { PerformLayout } from '../performLayout';
+import { isBarCompact, type PerformLayout } from '../performLayout';
 import { CueStepButtons } from './CueStepButtons';
 import { InlineCueHeader } from './InlineCueHeader';
 import { ModeButtons } from './ModeButtons';
@@ -19,6 +19,7 @@ export interface StageBarProps {
   /** Null while the sidebar shows the setlist. */
   onOpenSetlist: (() => void) | null;
   onSearch: () => void;
+  onOpenNotes: () => void;
 }
 
 /** The top row of the Perform screen. */
@@ -27,8 +28,11 @@ export function StageBar({
   onToggleSidebar,
   onOpenSetlist,
   onSearch,
+  onOpenNotes,
 }: StageBarProps): ReactElement {
   const isLocked = usePerformStore((state) => state.isLocked);
+  const isCompact = isBarCompact(layout, useWindowDimensions().width);
+  const hasBackButton = !onToggleSidebar && !isLocked && !(isCompact && layout === 'short');
 
   return (
     <View style={[styles.bar, layout === 'wide' && styles.wideBar]}>
@@ -39,13 +43,15 @@ export function StageBar({
           onPress={onToggleSidebar}
         />
       )}
-      {!onToggleSidebar && !isLocked && <BackButton />}
-      {layout === 'short' && <InlineCueHeader onOpenSetlist={onOpenSetlist} />}
+      {hasBackButton && <BackButton />}
+      {layout === 'short' && (
+        <InlineCueHeader onOpenNotes={onOpenNotes} onOpenSetlist={onOpenSetlist} />
+      )}
       <View style={[styles.badge, layout === 'narrow' && styles.spacer]}>
         <ConnectionBadge isMultiTouch />
       </View>
       <PanicButton size={layout === 'wide' ? 'regular' : 'small'} />
-      <ModeButtons layout={layout} onSearch={onSearch} />
+      <ModeButtons layout={layout} isCompact={isCompact} onSearch={onSearch} />
       {layout === 'wide' && <View style={styles.spacer} />}
       {layout !== 'narrow' && <CueStepButtons layout={layout} />}
     </View>
