@@ -27,7 +27,7 @@ test('toggleHeaderRow is its own inverse', () => {
 });
 
 test('toggleHeaderRow pads a one-cell title to the width of the table', () => {
-  const draft = createImportDraft(readTable('Friday\nOpener,120\nStorm,96\nTide,80\nBows'));
+  const titledDraft = createImportDraft(readTable('Friday\nOpener,120\nStorm,96\nTide,80\nBows'));
 
-  expect(toggleHeaderRow(draft).table.headerRow?.cells).toEqual(['Friday', '']);
+  expect(toggleHeaderRow(titledDraft).table.headerRow?.cells).toEqual(['Friday', '']);
 });

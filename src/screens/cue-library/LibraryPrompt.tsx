@@ -18,7 +18,7 @@ export function LibraryPrompt({ onAddCue, onImport }: LibraryActions): ReactElem
       title={hasCues ? 'No cue selected' : 'No cues yet'}
       message={
         hasCues
-          ? 'Tap a cue to edit it, or drag its handle to change the order.'
+          ? 'Tap a cue to edit it, or drag its handle to move it.'
           : 'Add a cue for each song or scene, or bring in the list that you already have.'
       }
     >

@@ -247,7 +247,7 @@ describe('Send when selected', () => {
     await pressElement('button', 'Add message');
     await typeText('CC number', '69');
     await typeText('Value', '2');
-    await typeText('Delay', '100');
+    await typeText('Delay (ms)', '100');
     await pressElement('button', 'Done');
     await pressElement('button', 'Save');
     await pressElement('button', 'Storm');
@@ -260,6 +260,15 @@ describe('Send when selected', () => {
       'C0 0B',
       'B0 45 02',
     ]);
+  });
+
+  test('"Test this message" sends only the open message', async () => {
+    const { services } = await renderOpenerForm({ isPaired: true });
+    await pressElement('button', 'Add message');
+
+    await pressElement('button', 'Test this message');
+
+    expect(services.transports.wifiBridge.sentMessages.map(formatHexBytes)).toEqual(['B0 14 7F']);
   });
 
   test('editing a cue sends nothing', async () => {

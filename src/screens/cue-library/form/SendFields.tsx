@@ -47,7 +47,7 @@ export function SendFields({ send, onChange }: SendFieldsProps): ReactElement {
       {isProgramChange && (
         <ListSection
           title="Bank"
-          footer="Sent just before the program. An empty number isn’t sent."
+          footer="Sent just before the program. To leave a number out, tap it and delete it."
         >
           {BANK_FIELDS.map(({ name, ...rowProps }) => (
             <StepperRow
@@ -66,8 +66,7 @@ export function SendFields({ send, onChange }: SendFieldsProps): ReactElement {
         footer="Counted from the message before, or from selecting the cue."
       >
         <StepperRow
-          label="Delay"
-          hint="ms"
+          label="Delay (ms)"
           value={send.delayMs}
           range={DELAY_MS_RANGE}
           step={DELAY_STEP_MS}

@@ -9,11 +9,12 @@ import type { CueFormValues } from '@/src/project/cues/cueForm';
 import { moveItem } from '@/src/project/cues/moveItem';
 import { appendSend, isWithinSendLimit, SEND_LIMIT_MESSAGE } from '@/src/project/cues/sendList';
 import type { CueSendType, DelayedSend } from '@/src/project/types';
-import { useNoticeStore, useSettingsStore } from '@/src/runtime/appContext';
-import { usePerformStore, useProjectStore } from '@/src/runtime/projectContext';
+import { useSettingsStore } from '@/src/runtime/appContext';
+import { useProjectStore } from '@/src/runtime/projectContext';
 
 import { formatSendDetails, formatSendTitle } from '../sendText';
 import { SendSheet } from './SendSheet';
+import { useTestSends } from './useTestSends';
 
 const SEND_ICONS: Record<CueSendType, IconName> = {
   programChange: 'piano',
@@ -26,6 +27,7 @@ export function SendListSection({ control }: { control: Control<CueFormValues> }
   const firstProgramNumber = useSettingsStore((state) => state.settings.firstProgramNumber);
   const defaultChannel = useProjectStore((state) => state.content.project.defaultChannel);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const testSends = useTestSends();
   const extendedSends = appendSend(sends, defaultChannel);
   const isFull = !isWithinSendLimit(extendedSends);
 
@@ -37,9 +39,7 @@ export function SendListSection({ control }: { control: Control<CueFormValues> }
   return (
     <ListSection
       title="Send when selected"
-      footer={
-        isFull ? SEND_LIMIT_MESSAGE : 'Sent in this order when you select the cue during the show.'
-      }
+      footer={isFull ? SEND_LIMIT_MESSAGE : 'Sent in this order when you select the cue.'}
       footerColor={isWithinSendLimit(sends) ? 'textMuted' : 'danger'}
     >
       {sends.map((send, index) => (
@@ -59,7 +59,9 @@ export function SendListSection({ control }: { control: Control<CueFormValues> }
         disabled={isFull}
         onPress={() => updateSends(extendedSends, sends.length)}
       >
-        {sends.length > 0 && <TestButton sends={sends} />}
+        {sends.length > 0 && (
+          <Button label="Test" variant="plain" onPress={() => testSends(sends)} />
+        )}
       </ListRow>
       {openIndex !== null && sends[openIndex] && (
         <SendSheet
@@ -81,16 +83,4 @@ export function SendListSection({ control }: { control: Control<CueFormValues> }
       )}
     </ListSection>
   );
-}
-
-function TestButton({ sends }: { sends: readonly DelayedSend[] }): ReactElement {
-  const testCueSends = usePerformStore((state) => state.testCueSends);
-  const showNotice = useNoticeStore((state) => state.showNotice);
-
-  function sendTest(): void {
-    if (testCueSends(sends)) showNotice('Test sent.');
-    else showNotice('Not sent. Connect to your computer or a MIDI device first.', 'warning');
-  }
-
-  return <Button label="Test" variant="plain" onPress={sendTest} />;
 }

@@ -11,6 +11,7 @@ import { createCueSend } from '@/src/project/cues/sendList';
 import type { CueSendType } from '@/src/project/types';
 
 import { SendFields, type SendFieldsProps } from './SendFields';
+import { useTestSends } from './useTestSends';
 
 const TYPE_OPTIONS: readonly SegmentOption<CueSendType>[] = [
   { value: 'programChange', label: 'Program Change' },
@@ -37,6 +38,7 @@ export function SendSheet({
   onClose,
 }: SendSheetProps): ReactElement {
   const { isSplit } = useWindowLayout();
+  const testSends = useTestSends();
   return (
     <Sheet
       title={`Message ${index + 1} of ${sendCount}`}
@@ -61,8 +63,8 @@ export function SendSheet({
           onChange={(type) => onChange({ ...send, ...createCueSend(type, send.channel) })}
         />
         <SendFields key={send.type} send={send} onChange={onChange} />
-        {sendCount > 1 && (
-          <ListSection>
+        <ListSection>
+          {sendCount > 1 && (
             <ListRow title="Order">
               <IconButton
                 icon="arrow-up"
@@ -79,8 +81,13 @@ export function SendSheet({
                 onPress={() => onMove(index + 1)}
               />
             </ListRow>
-          </ListSection>
-        )}
+          )}
+          <ListRow
+            title="Test this message"
+            titleColor="tint"
+            onPress={() => testSends([{ ...send, delayMs: 0 }])}
+          />
+        </ListSection>
       </FormScrollView>
     </Sheet>
   );

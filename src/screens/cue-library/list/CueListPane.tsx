@@ -74,7 +74,7 @@ function SearchableList({
         <EmptyState
           icon="magnify"
           title="No matching cues"
-          message="Try other words, another key or a wider tempo range."
+          message="Try other words, or fewer filters."
         >
           <Button
             label="Clear filters"

@@ -61,10 +61,7 @@ export function TempoFilterSheet({
             />
           ))}
         </ListSection>
-        <ListSection
-          title="Your own range"
-          footer="Both ends are included. Cues without a tempo are hidden."
-        >
+        <ListSection title="Your own range" footer="Cues without a tempo are hidden.">
           {BOUNDS.map(({ name, title, initialValue }) => (
             <ListRow key={name} title={title}>
               <NumberStepper

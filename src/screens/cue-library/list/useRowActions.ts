@@ -54,6 +54,7 @@ export function useRowActions(
 
 function revealRow(list: FlashListRef<Cue>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  if (index <= startIndex || index >= endIndex)
+  if (index <= startIndex || index >= endIndex) {
     void list.scrollToIndex({ index, viewPosition: 0.5 });
+  }
 }
