@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { navigateBack } from '@/src/components/BackButton';
+import { useNavigateBack } from '@/src/components/BackButton';
 import { Button } from '@/src/components/Button';
 import { Text } from '@/src/components/Text';
 import { useWindowLayout } from '@/src/hooks/useWindowLayout';
@@ -15,7 +15,7 @@ import { GridThumbnail } from './GridThumbnail';
 import { TaskDialogs } from './TaskDialogs';
 import { useTaskRunner } from './useTaskRunner';
 
-/** Shows what a valid file holds, and adds it only when the user asks. */
+/** Shows what a valid file holds, and adds it when the user asks. It never closes an open show. */
 export function ImportPreview({ content }: { content: ProjectContent }): ReactElement {
   const { project, cues, controls } = content;
   const { projectRepository } = useAppRuntime().storage;
@@ -23,21 +23,24 @@ export function ImportPreview({ content }: { content: ProjectContent }): ReactEl
   const { isShort } = useWindowLayout();
   const taskRunner = useTaskRunner();
   const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const isProjectOpen = navigation.getState()?.routes.some(({ name }) => name === 'project/[id]');
 
-  function importProject(onImported: () => void): void {
+  function importProject(): void {
     taskRunner.runTask('Couldn’t import the file', async (showProgress) => {
       await projectRepository.insertProject(content, {
         onProgress: (fraction) => showProgress('Importing…', fraction),
       });
       showNotice(`Imported “${project.name}”`);
-      // If the user has gone back in the meantime, navigating again would close their show.
-      if (navigation.isFocused()) onImported();
+      // The user can swipe back while the import runs.
+      if (!navigation.isFocused()) return;
+      if (isProjectOpen) navigateBack();
+      else openImportedProject();
     });
   }
 
   function openImportedProject(): void {
-    // Dismissing closes the open project, so that only one is ever open.
+    // Back from the project must lead to Shows, whichever screen the file arrived over.
     router.dismissTo('/');
     router.push({ pathname: '/project/[id]', params: { id: project.id } });
   }
@@ -57,30 +60,16 @@ export function ImportPreview({ content }: { content: ProjectContent }): ReactEl
           {formatCount(cues.length, 'cue')} · {formatCount(controls.length, 'control')}
         </Text>
       </View>
-      {isProjectOpen ? (
-        <View style={styles.group}>
-          <Button
-            label="Import for later"
-            variant="filled"
-            size="large"
-            onPress={() => importProject(navigateBack)}
-          />
-          <Button
-            label="Import and open"
-            variant="plain"
-            onPress={() => importProject(openImportedProject)}
-          />
-          <Text variant="caption" color="textMuted" isCentered>
-            Opening it closes your current show.
-          </Text>
-        </View>
-      ) : (
-        <Button
-          label="Import and open"
-          variant="filled"
-          size="large"
-          onPress={() => importProject(openImportedProject)}
-        />
+      <Button
+        label={isProjectOpen ? 'Import for later' : 'Import and open'}
+        variant="filled"
+        size="large"
+        onPress={importProject}
+      />
+      {isProjectOpen && (
+        <Text variant="caption" color="textMuted" isCentered>
+          It is added to Shows. Your current show stays open.
+        </Text>
       )}
       <TaskDialogs taskRunner={taskRunner} />
     </ScrollView>

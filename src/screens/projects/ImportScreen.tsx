@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { BackButton, navigateBack } from '@/src/components/BackButton';
+import { BackButton, useNavigateBack } from '@/src/components/BackButton';
 import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { HeaderBar } from '@/src/components/HeaderBar';
@@ -20,6 +20,7 @@ const OPEN_FAILURE_TEXT =
 /** Offers to import the file at `url`, from another app. An open show stays open underneath. */
 export function ImportScreen({ url }: { url: string }): ReactElement {
   const { fileExchange, createUuid } = useServices();
+  const navigateBack = useNavigateBack();
   const [checkedFraction, setCheckedFraction] = useState(0);
   const readContent = useCallback(
     async () => readProjectFile(await fileExchange.openFile(url), createUuid, setCheckedFraction),
