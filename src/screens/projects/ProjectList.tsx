@@ -8,7 +8,8 @@ import type { ProjectSummary } from '@/src/storage/types';
 
 import { ProjectItem } from './ProjectItem';
 
-const MIN_COLUMN_WIDTH = 250;
+const MIN_CARD_WIDTH = 250;
+const MIN_ROW_WIDTH = 390;
 
 interface ProjectListProps<Summary> {
   projects: readonly Summary[];
@@ -17,7 +18,7 @@ interface ProjectListProps<Summary> {
   onPress: (project: Summary) => void;
 }
 
-/** Rows on a phone, and a grid of cards on a tablet. */
+/** Rows on a phone, side by side in landscape, and a grid of cards on a tablet. */
 export function ProjectList<Summary extends ProjectSummary>({
   projects,
   getDateText,
@@ -26,8 +27,9 @@ export function ProjectList<Summary extends ProjectSummary>({
 }: ProjectListProps<Summary>): ReactElement {
   const { width } = useWindowDimensions();
   const { isShort } = useWindowLayout();
-  const columnCount = isShort ? 1 : Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH));
-  const isGrid = columnCount > 1;
+  const minColumnWidth = isShort ? MIN_ROW_WIDTH : MIN_CARD_WIDTH;
+  const columnCount = Math.max(1, Math.floor(width / minColumnWidth));
+  const showsCards = !isShort && columnCount > 1;
 
   return (
     <FlashList
@@ -37,13 +39,13 @@ export function ProjectList<Summary extends ProjectSummary>({
       keyExtractor={({ id }) => id}
       // A project that moves to the top must come into view, not push the scroll position down.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={isGrid ? styles.grid : undefined}
+      contentContainerStyle={showsCards ? styles.cards : undefined}
       renderItem={({ item: project }) => (
         <ProjectItem
           project={project}
           dateText={getDateText(project)}
           menuItems={getMenuItems(project)}
-          isCard={isGrid}
+          isCard={showsCards}
           onPress={() => onPress(project)}
         />
       )}
@@ -52,5 +54,5 @@ export function ProjectList<Summary extends ProjectSummary>({
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: 10 },
+  cards: { paddingHorizontal: 10 },
 });
