@@ -1,6 +1,9 @@
 import type { ProjectContent } from '@/src/project/types';
 import { portableServices } from '@/src/services/device/portableServices';
 import type { Database } from '@/src/storage/Database';
+import { MIGRATIONS } from '@/src/storage/migrations';
+import { NewerDatabaseError } from '@/src/storage/NewerDatabaseError';
+import { DEFAULT_DATABASE_FILE_NAME } from '@/src/storage/openStorage';
 
 import { getPreviewOption } from './previewOptions';
 import { getPreviewBridgePort } from './previewTransports';
@@ -18,11 +21,15 @@ const SEEDED_STORAGE_KEY = 'isPreviewSeeded';
 
 /**
  * Opens the real SQLite database and seeds it on the first launch. Option `database=broken` makes
- * opening fail, and `database=full` makes every write fail.
+ * the default file fail to open, `database=newer` reports it as from a later version, and
+ * `database=full` makes every write fail.
  */
 export async function openPreviewDatabase(fileName: string): Promise<Database> {
   const fault = getPreviewOption('database');
-  if (fault === 'broken') throw new Error(`${fileName}: database disk image is malformed`);
+  if (fileName === DEFAULT_DATABASE_FILE_NAME) {
+    if (fault === 'broken') throw new Error(`${fileName}: database disk image is malformed`);
+    if (fault === 'newer') throw new NewerDatabaseError(MIGRATIONS.length + 1, MIGRATIONS.length);
+  }
 
   const database = await portableServices.openDatabase(fileName);
   if (localStorage.getItem(SEEDED_STORAGE_KEY) === null) {

@@ -1,8 +1,22 @@
+import { router } from 'expo-router';
+
 import type { FileExchange, ReadableFile } from '@/src/services/Services';
 
-/** Picks with the browser's file chooser, opens same-origin URLs, and shares by download. */
+/**
+ * Picks with the browser's file chooser and shares by download. A file that is dropped on the
+ * window arrives as if another app had opened it.
+ */
 export function createPreviewFileExchange(): FileExchange {
+  window.addEventListener('dragover', (event) => event.preventDefault());
+  window.addEventListener('drop', openDroppedFile);
   return { pickFile, openFile, shareFile };
+}
+
+function openDroppedFile(event: DragEvent): void {
+  const file = event.dataTransfer?.files[0];
+  if (!file) return;
+  event.preventDefault();
+  router.navigate({ pathname: '/import', params: { url: URL.createObjectURL(file) } });
 }
 
 function createReadableFile(name: string, blob: Blob): ReadableFile {

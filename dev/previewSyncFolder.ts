@@ -7,7 +7,7 @@ const DIRECTORY_NAME = 'preview-drive';
 /**
  * A stand-in for the cloud drive in the browser's private file system. It is unavailable while the
  * browser is offline or with option `drive=unavailable`. Option `drive=unpicked` asks for a
- * directory first, as Android does.
+ * directory first, as Android does, and with `drive=uploading` no upload ever completes.
  */
 export function createPreviewSyncFolder(): SyncFolder {
   const driveOption = getPreviewOption('drive');
@@ -33,9 +33,10 @@ export function createPreviewSyncFolder(): SyncFolder {
 
   async function listFiles(): Promise<SyncFile[]> {
     const files: SyncFile[] = [];
+    const isUploaded = driveOption !== 'uploading';
+    const flags = { isDownloaded: true, isUploaded, isConflictVersion: false };
     for await (const name of (await openDirectory()).keys()) {
       const { size, lastModified } = await openFile(name);
-      const flags = { isDownloaded: true, isUploaded: true, isConflictVersion: false };
       files.push({ id: name, name, sizeBytes: size, modifiedAtMs: lastModified, ...flags });
     }
     return files;

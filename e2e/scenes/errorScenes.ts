@@ -1,18 +1,23 @@
 import { createTestProject } from '@/test/factories';
 
 import type { Scene } from '../support/scenes';
+import { failQueries } from './databaseFaults';
 
 const BROKEN_DATABASE = { previewOptions: { database: 'broken' } };
 
 export const scenes: Scene[] = [
   { name: 'error-database', show: ({ openApp }) => openApp(BROKEN_DATABASE) },
   {
-    name: 'error-database-new',
+    name: 'error-database-confirmation',
     async show({ page, openApp }) {
       await openApp(BROKEN_DATABASE);
       await page.getByRole('button', { name: 'Start a new library' }).click();
       await page.getByRole('dialog').waitFor();
     },
+  },
+  {
+    name: 'error-database-newer',
+    show: ({ openApp }) => openApp({ previewOptions: { database: 'newer' } }),
   },
   { name: 'error-page-not-found', show: ({ openApp }) => openApp({ path: '/nowhere' }) },
   { name: 'error-project-not-found', show: ({ openApp }) => openApp({ path: '/project/unknown' }) },
@@ -22,12 +27,7 @@ export const scenes: Scene[] = [
       await openApp({ projects: [createTestProject()] });
       const projectButton = page.getByRole('button', { name: /^Tour,/ });
       await projectButton.waitFor();
-      // The preview's SQLite runs in a worker, so this makes every later query fail.
-      await page.evaluate(() => {
-        Worker.prototype.postMessage = () => {
-          throw new Error('disk I/O error');
-        };
-      });
+      await failQueries(page);
       await projectButton.click();
       await page.getByText('Something went wrong').waitFor();
     },

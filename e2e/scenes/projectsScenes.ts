@@ -2,11 +2,13 @@ import { serializeProjectFile } from '@/src/import-export/projectFile';
 import { createSampleProject } from '@/src/project/sample/createSampleProject';
 import { createTestUuid } from '@/test/factories';
 
-import { importFileText, selectProjectAction } from '../support/projectsScreen';
+import { dropFileText, importFileText, selectProjectAction } from '../support/projectsScreen';
 import type { Scene, SceneContext } from '../support/scenes';
+import { failQueries, stallQueries } from './databaseFaults';
 import { createExampleProjects } from './exampleProjects';
 
-const VALID_FILE_TEXT = serializeProjectFile(createSampleProject(createTestUuid));
+const sample = createSampleProject(createTestUuid);
+const VALID_FILE_TEXT = serializeProjectFile(sample);
 const INVALID_FILE_TEXT = VALID_FILE_TEXT.replace('"channel": 2,', '"channel": 17,');
 
 async function showProjectDialog({ page, openApp }: SceneContext, action: string) {
@@ -34,17 +36,30 @@ async function showPurgeDialog(context: SceneContext) {
   await context.page.getByRole('dialog').waitFor();
 }
 
-async function openIncomingFile({ page, openApp }: SceneContext, text: string) {
-  await page.route('**/incoming/show.json', (route) => route.fulfill({ body: text }));
-  await openApp({ path: `/import?url=${encodeURIComponent('/incoming/show.json')}` });
-}
-
 export const scenes: Scene[] = [
   {
     name: 'projects-empty',
     async show({ page, openApp }) {
       await openApp();
       await page.getByText('No shows yet').waitFor();
+    },
+  },
+  {
+    name: 'projects-loading',
+    async show({ page, openApp }) {
+      await openApp({ path: '/settings' });
+      await stallQueries(page);
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByText('Loading your shows…').waitFor();
+    },
+  },
+  {
+    name: 'projects-list-failed',
+    async show({ page, openApp }) {
+      await openApp({ path: '/settings', previewOptions: { paired: 'false' } });
+      await failQueries(page);
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
     },
   },
   { name: 'projects-list', show: showListAfterDeletion },
@@ -106,16 +121,26 @@ export const scenes: Scene[] = [
   },
   {
     name: 'projects-incoming-file',
-    async show(context) {
-      await openIncomingFile(context, VALID_FILE_TEXT);
-      await context.page.getByRole('button', { name: 'Import and open' }).waitFor();
+    async show({ page, openApp }) {
+      await openApp();
+      await dropFileText(page, VALID_FILE_TEXT);
+      await page.getByRole('button', { name: 'Import and open' }).waitFor();
+    },
+  },
+  {
+    name: 'projects-incoming-file-during-show',
+    async show({ page, openApp }) {
+      await openApp({ projects: [sample], path: `/project/${sample.project.id}` });
+      await dropFileText(page, VALID_FILE_TEXT);
+      await page.getByRole('button', { name: 'Import for later' }).waitFor();
     },
   },
   {
     name: 'projects-incoming-file-refused',
-    async show(context) {
-      await openIncomingFile(context, '{ "schemaVersion": 2 }');
-      await context.page.getByRole('button', { name: 'Close' }).waitFor();
+    async show({ page, openApp }) {
+      await openApp();
+      await dropFileText(page, '{ "schemaVersion": 2 }');
+      await page.getByRole('button', { name: 'Close' }).waitFor();
     },
   },
   { name: 'projects-deleted', show: showRecentlyDeleted },

@@ -1,3 +1,5 @@
+import { createTestProject } from '@/test/factories';
+
 import type { Scene } from '../support/scenes';
 
 const SYNC_ON = { path: '/settings', settings: { isCloudSyncEnabled: true } };
@@ -9,6 +11,14 @@ export const scenes: Scene[] = [
     async show({ page, openApp }) {
       await openApp(SYNC_ON);
       await page.getByText('Up to date').waitFor();
+    },
+  },
+  {
+    name: 'settings-sync-waiting',
+    async show({ page, openApp }) {
+      const previewOptions = { drive: 'uploading' };
+      await openApp({ ...SYNC_ON, projects: [createTestProject()], previewOptions });
+      await page.getByText('Waiting').waitFor();
     },
   },
   {

@@ -16,3 +16,12 @@ export async function importFileText(page: Page, text: string) {
     buffer: Buffer.from(text),
   });
 }
+
+/** Drops a file that holds `text` on the preview, which opens it as another app would. */
+export async function dropFileText(page: Page, text: string) {
+  await page.evaluate((fileText) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([fileText], 'Show.cuelight.json'));
+    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  }, text);
+}
