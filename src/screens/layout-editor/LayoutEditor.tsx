@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWindowLayout } from '@/src/hooks/useWindowLayout';
+import { RADII } from '@/src/theme/tokens';
 
 import { EditorHeader } from './EditorHeader';
 import { EditorToolbar, TOOLBAR_HEIGHT } from './EditorToolbar';
@@ -86,5 +87,14 @@ const styles = StyleSheet.create({
   body: { flex: 1, minHeight: MIN_BODY_HEIGHT, marginTop: 4, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   bottomInspector: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
-  sideInspector: { width: 390, maxWidth: '58%', marginTop: 8 },
+  // `body` would clip a shadow on three sides.
+  sideInspector: {
+    width: 390,
+    maxWidth: '58%',
+    marginTop: 8,
+    borderWidth: 1,
+    borderTopWidth: 1,
+    borderRadius: RADII.sheet,
+    boxShadow: 'none',
+  },
 });

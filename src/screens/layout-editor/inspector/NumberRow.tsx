@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { Icon } from '@/src/components/Icon';
@@ -14,6 +14,9 @@ import { StepperRow } from '../StepperRow';
 import { listNumberHints } from './numberHints';
 import type { ControlForm } from './useControlForm';
 
+/** The window width from which Auto-assign fits beside a stepper that has no note name. */
+const MIN_WIDTH_FOR_INLINE_BUTTON = 380;
+
 interface NumberRowProps {
   form: ControlForm;
   onNumberChosen: () => void;
@@ -25,6 +28,7 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
   const content = useProjectStore((state) => state.content);
   const { id, msgType, channel, number } = form.values;
   const isNote = msgType === 'note';
+  const isButtonInline = useWindowDimensions().width >= MIN_WIDTH_FOR_INLINE_BUTTON && !isNote;
 
   function setNumber(value: number): void {
     form.typeField('number', value);
@@ -40,14 +44,14 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
   return (
     <>
       <StepperRow label="Number" value={number} range={DATA_BYTE_RANGE} onChange={setNumber}>
-        {isNote ? (
-          <Text color="textMuted">{formatNoteName(number)}</Text>
-        ) : (
+        {isNote && <Text color="textMuted">{formatNoteName(number)}</Text>}
+        {isButtonInline && (
           <Button label="Auto-assign" variant="plain" onPress={autoAssignNumber} />
         )}
       </StepperRow>
-      {/* A note's name leaves no room for the button beside the stepper. */}
-      {isNote && <ListRow title="Auto-assign" titleColor="tint" onPress={autoAssignNumber} />}
+      {!isButtonInline && (
+        <ListRow title="Auto-assign" titleColor="tint" onPress={autoAssignNumber} />
+      )}
       {listNumberHints(content, form.values).map(({ text, isWarning }) => {
         const color = isWarning ? 'warning' : 'textMuted';
         return (

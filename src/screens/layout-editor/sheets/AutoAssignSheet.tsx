@@ -60,7 +60,7 @@ export function AutoAssignSheet({
           isWarning={!assignments}
         />
         {targets.length > 0 && (
-          <ListSection footer={assignments && MIDI_LEARN_HINT}>
+          <ListSection footer={MIDI_LEARN_HINT}>
             {targets.map((control, index) => (
               <AssignmentRow key={control.id} control={control} assignment={assignments?.[index]} />
             ))}
