@@ -8,7 +8,7 @@ import type { CueFields } from './cueEdits';
 import { parseMusicalKey } from './parseMusicalKey';
 import { isWithinSendLimit, SEND_LIMIT_MESSAGE } from './sendList';
 
-export const KEY_FORMAT_MESSAGE = 'Type a key such as Em or Bb, or leave it empty.';
+export const KEY_FORMAT_MESSAGE = 'Type a key such as Em or Bb.';
 
 export interface CueFormValues {
   title: string;
