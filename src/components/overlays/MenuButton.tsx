@@ -1,5 +1,5 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Dimensions, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playSelectionHaptic } from '@/src/services/haptics';
@@ -35,6 +35,16 @@ export function MenuButton({ items, ...buttonProps }: MenuButtonProps): ReactEle
   const buttonRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [anchor, setAnchor] = useState<Rect>({ x: 0, y: 0, width: 0, height: 0 });
+
+  // A rotation moves the button away from the measured anchor.
+  useEffect(() => {
+    if (!isOpen) return;
+    const { width } = Dimensions.get('window');
+    const subscription = Dimensions.addEventListener('change', ({ window }) => {
+      if (window.width !== width) setIsOpen(false);
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
 
   function openMenu(): void {
     buttonRef.current?.measure((_left, _top, width, height, x, y) =>

@@ -1,11 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { useState } from 'react';
+import { Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { FONT_ASSETS } from '@/src/theme/fonts';
-import { SAFE_AREA_INSETS } from '@/test/windowSizes';
+import { SAFE_AREA_INSETS, WINDOW_SIZES } from '@/test/windowSizes';
 
 import { Button } from '../Button';
 import { Screen } from '../Screen';
@@ -60,6 +61,15 @@ beforeEach(() => {
 
 test('choosing an item closes its menu', () => {
   expect(screen.queryByRole('menuitem', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a rotation closes a menu', () => {
+  pressButton('Close');
+  pressButton('More');
+
+  act(() => Dimensions.set({ window: { ...WINDOW_SIZES.phoneLandscape, scale: 2, fontScale: 1 } }));
+
+  expect(screen.queryByRole('menuitem')).toBeNull();
 });
 
 test('a sheet hides the screen from screen readers', () => {
