@@ -69,6 +69,17 @@ export const scenes: Scene[] = [
   createTapScene('cues-program-send', FORM_QUERY, /^Program 12/),
   createTapScene('cues-cc-send', FORM_QUERY, /^CC 69/),
   createTapScene('cues-import', '?import=1'),
+  {
+    name: 'cues-save-failed',
+    async show({ page, openApp }) {
+      const path = `/project/${TOUR.project.id}/cues${FORM_QUERY}`;
+      await openApp({ projects: [TOUR], path, previewOptions: { database: 'full' } });
+      await page
+        .getByRole('alert')
+        .getByText(/aren’t saved yet/)
+        .waitFor();
+    },
+  },
   { name: 'cues-empty', show: (context) => openLibrary(context, '', createTestProject()) },
   {
     name: 'cues-filtered',

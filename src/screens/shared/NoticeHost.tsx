@@ -6,17 +6,20 @@ import { Icon } from '@/src/components/Icon';
 import { FloatingCard } from '@/src/components/overlays/FloatingCard';
 import { Text } from '@/src/components/Text';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { type Notice, selectVisibleNotice } from '@/src/notices/noticeStore';
 import { useNoticeStore } from '@/src/runtime/appContext';
 import { MIN_TOUCH_SIZE } from '@/src/theme/tokens';
+import { useTheme } from '@/src/theme/useTheme';
 
 const SetInlineContext = createContext<((isInline: boolean) => void) | null>(null);
 
-/** Shows the current notice as a toast that takes no touches, unless a screen shows it inline. */
+/** Shows the current notices, unless a screen shows them inline. */
 export function NoticeHost({ children }: { children: ReactNode }): ReactElement {
-  const notice = useNoticeStore(selectVisibleNotice);
+  const transientNotice = useNoticeStore((state) => state.transientNotice);
+  const persistentNotice = useNoticeStore((state) => state.persistentNotice);
   const [isInline, setIsInline] = useState(false);
-  const noticeText = notice?.text;
+  const noticeText = useNoticeStore(selectVisibleNotice)?.text;
 
   useEffect(() => {
     if (noticeText) AccessibilityInfo.announceForAccessibility(noticeText);
@@ -25,12 +28,13 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactElement 
   return (
     <SetInlineContext value={setIsInline}>
       {children}
-      {notice && !isInline && <Toast notice={notice} />}
+      {persistentNotice && !isInline && <Banner notice={persistentNotice} />}
+      {transientNotice && !isInline && <Toast notice={transientNotice} />}
     </SetInlineContext>
   );
 }
 
-/** Returns the current notice for the caller to draw. While `isEnabled`, there is no toast. */
+/** Returns the current notice for the caller to draw. While `isEnabled`, the host draws none. */
 export function useInlineNotice(isEnabled: boolean): Notice | null {
   const setIsInline = useRequiredContext(SetInlineContext, 'SetInlineContext');
 
@@ -43,28 +47,58 @@ export function useInlineNotice(isEnabled: boolean): Notice | null {
   return useNoticeStore(selectVisibleNotice);
 }
 
+/** Takes no touches. Beside a detail pane it stays over the sidebar's title, clear of any form. */
 function Toast({ notice }: { notice: Notice }): ReactElement {
   const insets = useSafeAreaInsets();
-  const isWarning = notice.tone === 'warning';
+  const { isSplit } = useWindowLayout();
   const headerBottom = insets.top + MIN_TOUCH_SIZE + 8;
   return (
-    <View style={[styles.container, { top: headerBottom + 4 }]}>
-      <FloatingCard role="alert" style={styles.toast}>
-        <Icon
-          name={isWarning ? 'alert' : 'check-circle'}
-          size={20}
-          color={isWarning ? 'warning' : 'success'}
-        />
-        <Text variant="subhead" weight="medium" style={styles.text}>
-          {notice.text}
-        </Text>
+    <View style={[styles.toastArea, isSplit && styles.sidebarToastArea, { top: headerBottom + 4 }]}>
+      <FloatingCard role="alert" style={[styles.content, styles.toast]}>
+        <NoticeContent notice={notice} />
       </FloatingCard>
     </View>
   );
 }
 
+/** Takes its own space under the screen, because it can stay for a long time. */
+function Banner({ notice }: { notice: Notice }): ReactElement {
+  const { colors } = useTheme();
+  const { left, right, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={{
+        backgroundColor: colors.surfaceRaised,
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: bottom,
+      }}
+    >
+      <View role="alert" style={styles.content}>
+        <NoticeContent notice={notice} />
+      </View>
+    </View>
+  );
+}
+
+function NoticeContent({ notice }: { notice: Notice }): ReactElement {
+  const isWarning = notice.tone === 'warning';
+  return (
+    <>
+      <Icon
+        name={isWarning ? 'alert' : 'check-circle'}
+        size={20}
+        color={isWarning ? 'warning' : 'success'}
+      />
+      <Text variant="subhead" weight="medium" style={styles.text}>
+        {notice.text}
+      </Text>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: {
+  toastArea: {
     position: 'absolute',
     left: 16,
     right: 16,
@@ -72,11 +106,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  toast: {
+  sidebarToastArea: { right: '56%', justifyContent: 'flex-start' },
+  toast: { flexShrink: 1, maxWidth: 468 },
+  content: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
-    maxWidth: 560,
+    justifyContent: 'center',
     paddingHorizontal: 16,
     paddingVertical: 10,
     gap: 8,
