@@ -39,11 +39,20 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
-    // TypeScript already reports these, and the rules parse every imported package.
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
+      // TypeScript already reports these three, which parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },

@@ -1,7 +1,7 @@
-import { connectReadyClient, holdNoteButton, requestPairing } from '@/bridge/test/testClient';
 import { readSourceWindowAsset } from '@/bridge/src/window/bundleWindowAssets';
 import { createFakeMidiSystem } from '@/bridge/test/fakeMidiSystem';
 import { startTestBridge } from '@/bridge/test/startTestBridge';
+import { connectReadyClient, holdNoteButton, requestPairing } from '@/bridge/test/testClient';
 
 import { expect, test } from './support/fixtures';
 

@@ -8,10 +8,10 @@ import {
   dragFinger,
   enterEditMode,
   getBottomRightCorner,
-  getButton,
   getEditorControl,
   getEmptyCell,
 } from './support/layoutEditor';
+import { getButton } from './support/locators';
 import { openApp, type OpenAppOptions } from './support/openApp';
 
 const opener = createTestCue({ title: 'Opener' });

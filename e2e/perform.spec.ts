@@ -8,6 +8,7 @@ import { startFaultProxy } from '@/test/faultProxy';
 import { generateProject } from '@/test/generateProject';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openApp } from './support/openApp';
 import { getCenter } from './support/touchScreen';
 
@@ -46,10 +47,6 @@ async function openShow(page, bridgePort, size = 'tablet') {
   });
   await expect(page.getByRole('button', { name: /\bConnected/ })).toBeVisible();
   await page.getByRole('slider', { name: 'Piano' }).waitFor();
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function getBottomEdge(locator) {

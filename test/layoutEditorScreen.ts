@@ -3,8 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { ProjectContent } from '@/src/project/types';
 
-import { pressElement } from './projectsScreen';
 import { advanceTime, renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 /** Opens `content` and presses Edit. */
 export async function renderLayoutEditor(
@@ -16,7 +16,7 @@ export async function renderLayoutEditor(
     url: `/project/${content.project.id}`,
     ...options,
   });
-  await pressElement('button', 'Edit');
+  await pressButton('Edit');
   return app;
 }
 
@@ -46,8 +46,8 @@ export async function inspectControl(label: string) {
 }
 
 export async function addControlFromToolbar(kindName: string) {
-  await pressElement('button', 'Add');
-  await pressElement('button', kindName);
+  await pressButton('Add');
+  await pressButton(kindName);
 }
 
 export async function enterFieldText(label: string, text: string) {
@@ -58,6 +58,6 @@ export async function enterFieldText(label: string, text: string) {
 
 /** Presses the toolbar's Auto-assign and closes its result. */
 export async function runAutoAssign() {
-  await pressElement('button', 'Auto-assign');
-  await pressElement('button', 'Close');
+  await pressButton('Auto-assign');
+  await pressButton('Close');
 }

@@ -1,9 +1,9 @@
 // `npm run dev -w bridge` runs the dev bridge without the app's preview.
 import { DEFAULT_BRIDGE_PORT } from '@/protocol/constants';
 
+import { startDevBridge } from './startDevBridge';
 import { stopOnExit } from '../src/cli/stopOnExit';
 import { LOOPBACK_HOST } from '../src/network/addresses';
-import { startDevBridge } from './startDevBridge';
 
 async function main(): Promise<void> {
   const { port, windowUrl, stop } = await startDevBridge({ port: DEFAULT_BRIDGE_PORT });

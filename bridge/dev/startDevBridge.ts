@@ -2,13 +2,13 @@ import { Output } from '@julusian/midi/lazy';
 
 import { DEV_BRIDGE_NAME } from '@/dev/credentials';
 
+import { createPrintingMidiSystem } from './callbackMidiSystem';
+import { createDevConfigDirectory, removeDevConfigDirectory } from './devConfigDirectory';
 import { LOOPBACK_HOST } from '../src/network/addresses';
 import type { MidiSystem } from '../src/output/MidiSystem';
 import { openNativeMidiSystem } from '../src/output/nativeMidiSystem';
 import { startBridge } from '../src/startBridge';
 import { readSourceWindowAsset } from '../src/window/bundleWindowAssets';
-import { createPrintingMidiSystem } from './callbackMidiSystem';
-import { createDevConfigDirectory, removeDevConfigDirectory } from './devConfigDirectory';
 
 interface DevBridge {
   /** Differs from the requested port if that was taken or 0. */

@@ -1,6 +1,6 @@
+import { type Command, createTypeScriptCommand, startProcess } from './childProcess';
 import { createDevConfigDirectory, removeDevConfigDirectory } from '../dev/devConfigDirectory';
 import { LOOPBACK_HOST } from '../src/network/addresses';
-import { type Command, createTypeScriptCommand, startProcess } from './childProcess';
 
 export const PRINTING_BRIDGE_COMMAND = createTypeScriptCommand('bridge/test/printingBridgeMain.ts');
 

@@ -1,12 +1,12 @@
 import { DEV_BRIDGE_NAME } from '@/dev/credentials';
 
+import { createFakeMidiSystem } from './fakeMidiSystem';
+import { type Credentials, requestPairing } from './testClient';
+import { waitUntil } from './waitUntil';
 import { createDevConfigDirectory, removeDevConfigDirectory } from '../dev/devConfigDirectory';
 import { LOOPBACK_HOST } from '../src/network/addresses';
 import { DEFAULT_OUTPUT_NAME } from '../src/output/outputState';
 import { type Bridge, type BridgeOptions, startBridge } from '../src/startBridge';
-import { createFakeMidiSystem } from './fakeMidiSystem';
-import { type Credentials, requestPairing } from './testClient';
-import { waitUntil } from './waitUntil';
 
 export type TestBridgeOptions = Partial<Omit<BridgeOptions, 'host' | 'configDirectory'>>;
 

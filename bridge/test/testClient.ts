@@ -14,8 +14,8 @@ import {
 import { createNonce } from '@/protocol/randomValues';
 import { createSignature } from '@/protocol/signatures';
 
-import { LOOPBACK_HOST } from '../src/network/addresses';
 import { waitUntil } from './waitUntil';
+import { LOOPBACK_HOST } from '../src/network/addresses';
 
 export interface Credentials {
   clientId: string;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { describeConfigProblem } from '../src/config/describeConfigProblem';
 import { ProblemRow } from './components/ProblemRow';
 import { describeNetworkProblem } from './describeNetworkProblem';
 import { ActivitySection } from './sections/ActivitySection';
@@ -10,6 +9,7 @@ import { PairingRequestCard } from './sections/PairingRequestCard';
 import { StoppedScreen } from './sections/StoppedScreen';
 import { WindowHeader } from './sections/WindowHeader';
 import { useBridgeConnection } from './useBridgeConnection';
+import { describeConfigProblem } from '../src/config/describeConfigProblem';
 
 export function BridgeWindow(): ReactElement | null {
   const { state, sendCommand } = useBridgeConnection();

@@ -1,7 +1,7 @@
 import { createTestProject } from '@/test/factories';
 
-import type { Scene } from '../support/scenes';
 import { failQueries } from './databaseFaults';
+import type { Scene } from '../support/scenes';
 
 const BROKEN_DATABASE = { previewOptions: { database: 'broken' } };
 

@@ -7,10 +7,10 @@ import {
   dragFinger,
   enterEditMode,
   getBottomRightCorner,
-  getButton,
   getEditorControl,
   getEmptyCell,
 } from '../support/layoutEditor';
+import { getButton } from '../support/locators';
 import type { Scene, SceneContext } from '../support/scenes';
 
 async function editProject({ page, openApp, size }: SceneContext, content: ProjectContent) {

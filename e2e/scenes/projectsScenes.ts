@@ -2,10 +2,10 @@ import { serializeProjectFile } from '@/src/import-export/projectFile';
 import { createSampleProject } from '@/src/project/sample/createSampleProject';
 import { createTestUuid } from '@/test/factories';
 
-import { dropFileText, importFileText, selectProjectAction } from '../support/projectsScreen';
-import type { Scene, SceneContext } from '../support/scenes';
 import { failQueries, stallQueries } from './databaseFaults';
 import { createExampleProjects } from './exampleProjects';
+import { dropFileText, importFileText, selectProjectAction } from '../support/projectsScreen';
+import type { Scene, SceneContext } from '../support/scenes';
 
 const sample = createSampleProject(createTestUuid);
 const VALID_FILE_TEXT = serializeProjectFile(sample);

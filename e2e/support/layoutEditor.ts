@@ -2,11 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { WindowSizeName } from '@/test/windowSizes';
 
+import { getButton } from './locators';
 import { getCenter, type Finger, type Point, type TouchScreen } from './touchScreen';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** A phone in landscape has Edit in its More menu. */
 export async function enterEditMode(page: Page, size: WindowSizeName = 'tablet'): Promise<void> {

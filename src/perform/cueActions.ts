@@ -1,6 +1,7 @@
+import { findCue } from '@/src/project/findCue';
 import type { Cue } from '@/src/project/types';
 
-import { findCue, getNextCue, getPreviousCue, isGoActive } from './cueNavigation';
+import { getNextCue, getPreviousCue, isGoActive } from './cueNavigation';
 import { getSentSelection, getUnsentSelection } from './cueSelection';
 import type { PerformContext } from './performContext';
 import { createPressDebouncer } from './pressDebouncer';

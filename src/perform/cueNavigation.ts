@@ -1,21 +1,9 @@
+import { findCue } from '@/src/project/findCue';
 import type { Cue, CueTriggerMode } from '@/src/project/types';
 
 import type { PerformState } from './types';
 
 type NavigationState = Pick<PerformState, 'currentCueId' | 'standbyCueId' | 'isEditing'>;
-
-const cueIndexCache = new WeakMap<readonly Cue[], ReadonlyMap<string, Cue>>();
-
-/** Takes constant time after the first call with `cues`, so a long setlist delays no send. */
-export function findCue(cues: readonly Cue[], cueId: string | null): Cue | null {
-  if (cueId === null) return null;
-  let cuesById = cueIndexCache.get(cues);
-  if (!cuesById) {
-    cuesById = new Map(cues.map((cue) => [cue.id, cue]));
-    cueIndexCache.set(cues, cuesById);
-  }
-  return cuesById.get(cueId) ?? null;
-}
 
 /** Returns the cue before (`offset` -1) or after (`offset` 1) cue `cueId`. */
 export function findAdjacentCue(

@@ -1,6 +1,7 @@
+import { findCue } from '@/src/project/findCue';
 import type { Cue, ProjectContent } from '@/src/project/types';
 
-import { findAdjacentCue, findCue } from './cueNavigation';
+import { findAdjacentCue } from './cueNavigation';
 import type { PerformState } from './types';
 
 export type CueSelection = Pick<PerformState, 'currentCueId' | 'standbyCueId'>;

@@ -1,11 +1,11 @@
 import type { MidiSender } from '@/src/midi/MidiSender';
+import { findCue } from '@/src/project/findCue';
 import type { DeviceState, DeviceStateWriter, ProjectContent } from '@/src/project/types';
 import { getVisibleControls } from '@/src/project/visibleControls';
 
 import type { ControlOutput } from './controlOutput';
 import { createControlStateTable } from './controlStateTable';
 import { type ControlSurface, createControlSurface } from './controlSurface';
-import { findCue } from './cueNavigation';
 import type { CueSelection } from './cueSelection';
 import { createCueSender, type CueSender } from './cueSender';
 import type { PerformStatus } from './types';

@@ -2,9 +2,9 @@ import { createContext, useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
-import { findCue } from '@/src/perform/cueNavigation';
 import type { PerformState } from '@/src/perform/types';
 import { EditRefusedError } from '@/src/project/EditRefusedError';
+import { findCue } from '@/src/project/findCue';
 import type { ContentEdit, ProjectState } from '@/src/project/projectStore';
 import type { Cue } from '@/src/project/types';
 import { playWarningHaptic } from '@/src/services/haptics';

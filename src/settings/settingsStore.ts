@@ -18,7 +18,7 @@ export interface Settings {
   readonly showsMessagesWhilePerforming: boolean;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   isCloudSyncEnabled: false,
   defaultChannel: 1,
   showsAutosaveNotices: false,

@@ -10,7 +10,7 @@ import {
   runAutoAssign,
 } from '../layoutEditorScreen';
 import { createProjectUsingNumbers, listNumbers } from '../layoutFixtures';
-import { pressElement } from '../projectsScreen';
+import { pressButton } from '../userActions';
 
 describe('with three new faders in a project that had no controls', () => {
   beforeEach(async () => {
@@ -31,7 +31,7 @@ describe('with three new faders in a project that had no controls', () => {
       await inspectControl(label);
       await enterFieldText('Number', '0');
     }
-    await pressElement('button', 'Close inspector');
+    await pressButton('Close inspector');
     expect(listEditorAddresses()).toEqual(['CC 0 · Ch 1', 'CC 0 · Ch 1', 'CC 0 · Ch 1']);
 
     await runAutoAssign();
@@ -49,12 +49,12 @@ describe('with 128 CCs in use on channel 2 and a new fader', () => {
   });
 
   test('acceptance 6: Auto-assign on channel 2 is refused in the toolbar', async () => {
-    await pressElement('button', 'Auto-assign');
+    await pressButton('Auto-assign');
 
     await enterFieldText('Channel', '2');
 
     expect(screen.getByText('Channel full — choose another channel')).toBeOnTheScreen();
-    await pressElement('button', 'Close');
+    await pressButton('Close');
     expect(listEditorAddresses()).toEqual(['CC 0 · Ch 2', 'CC 20 · Ch 1']);
   });
 
@@ -62,7 +62,7 @@ describe('with 128 CCs in use on channel 2 and a new fader', () => {
     await inspectControl('Fader 1');
     await enterFieldText('Channel', '2');
 
-    await pressElement('button', 'Auto-assign');
+    await pressButton('Auto-assign');
 
     expect(screen.getByText('Channel full — choose another channel')).toBeOnTheScreen();
     expect(listEditorAddresses()).toEqual(['CC 0 · Ch 2', 'CC 20 · Ch 2']);

@@ -3,18 +3,18 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { listCueTitles, renderCueLibrary, typeText } from '../cueLibraryScreen';
 import { createTestCue } from '../factories';
-import { pressElement } from '../projectsScreen';
 import { advanceTime } from '../renderApp';
+import { pressButton, pressElement } from '../userActions';
 
 test('acceptance 2: "Save and add another" lists the cue and clears all but the key', async () => {
   await renderCueLibrary([]);
-  await pressElement('button', 'New cue');
+  await pressButton('New cue');
   await typeText('Title', 'Opener');
   await typeText('Tempo', '120');
-  await pressElement('button', /^Key/);
+  await pressButton(/^Key/);
   await pressElement('radio', 'E minor');
 
-  await pressElement('button', 'Save and add another');
+  await pressButton('Save and add another');
 
   expect(listCueTitles()).toEqual(['Opener']);
   expect(screen.getByText('120 BPM · E minor')).toBeOnTheScreen();

@@ -11,13 +11,9 @@ import {
   createTestProject,
 } from '../factories';
 import type { FakeFileExchange } from '../fakeFileExchange';
-import {
-  importFileText,
-  pressElement,
-  selectProjectAction,
-  submitProjectName,
-} from '../projectsScreen';
+import { importFileText, selectProjectAction, submitProjectName } from '../projectsScreen';
 import { advanceTime, renderApp } from '../renderApp';
+import { pressButton, pressElement } from '../userActions';
 
 const opener = createTestCue({
   title: 'Opener',
@@ -68,7 +64,7 @@ test('acceptance 1: a fresh install creates "Tour", which opens with an empty se
   await renderApp({ size: 'phone' });
   expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
 
-  await pressElement('button', 'New project');
+  await pressButton('New project');
   await submitProjectName('Tour', 'Create');
 
   expect(screen.getByRole('heading', { name: 'Tour' })).toBeOnTheScreen();
@@ -93,14 +89,14 @@ test('acceptance 10: a corrupt file shows an error without changing the project 
   await importFileText(fileExchange, serializeProjectFile(tour).slice(0, 400));
 
   expect(screen.getByText(/This file is damaged/)).toBeOnTheScreen();
-  await pressElement('button', 'OK');
+  await pressButton('OK');
   expect(screen.getByText('1 project')).toBeOnTheScreen();
 });
 
 test('acceptance 10: a good file imports after a bad one', async () => {
   const { fileExchange } = (await renderApp({ projects: [tour] })).services;
   await importFileText(fileExchange, '{');
-  await pressElement('button', 'OK');
+  await pressButton('OK');
 
   await importFileText(fileExchange, serializeProjectFile(tour));
 
@@ -112,11 +108,11 @@ test('acceptance 11: editing a duplicate leaves the original unchanged', async (
   await selectProjectAction('Tour', 'Duplicate');
   const copy = findCopy(await exportAllProjects(services.fileExchange));
 
-  await pressElement('button', /^Tour copy, 2 cues/);
+  await pressButton(/^Tour copy, 2 cues/);
   act(() => router.push(`/project/${copy.project.id}/cues?cueId=${copy.cues[0]?.id}`));
   await advanceTime(0);
   fireEvent.changeText(screen.getByLabelText('Title'), 'Overture');
-  await pressElement('button', 'Save');
+  await pressButton('Save');
   await restartApp();
 
   const contents = await exportAllProjects(services.fileExchange);

@@ -1,6 +1,6 @@
+import { formatStartupReport } from './formatStartupReport';
 import { createBridgeFixture } from '../../test/bridgeFixture';
 import { createFakeMidiSystem } from '../../test/fakeMidiSystem';
-import { formatStartupReport } from './formatStartupReport';
 
 const startBridge = createBridgeFixture();
 

@@ -2,8 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { startTestBridge } from '../../test/startTestBridge';
 import { acquireInstanceLock, publishWindowUrl } from './instanceLock';
+import { startTestBridge } from '../../test/startTestBridge';
 
 let configDirectory: string;
 

@@ -5,13 +5,13 @@ import open from 'open';
 
 import type { MidiSystem } from '../output/MidiSystem';
 import { startBridge } from '../startBridge';
-import type { ReadWindowAsset } from '../window/windowAssets';
 import { formatBridgeName } from './bridgeName';
 import { type CliOptions, parseCliOptions, USAGE } from './cliOptions';
 import { describeStartError } from './describeStartError';
 import { formatStartupReport } from './formatStartupReport';
 import { acquireInstanceLock, publishWindowUrl, releaseInstanceLock } from './instanceLock';
 import { stopOnExit } from './stopOnExit';
+import type { ReadWindowAsset } from '../window/windowAssets';
 
 /** What an entry point provides: files come from the source tree or from inside the executable. */
 interface CliServices {

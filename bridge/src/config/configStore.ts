@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_OUTPUT_NAME } from '../output/outputState';
 import {
   type BridgeConfig,
   CONFIG_VERSION,
@@ -10,6 +9,7 @@ import {
   type PairedClient,
   writeConfig,
 } from './configFile';
+import { DEFAULT_OUTPUT_NAME } from '../output/outputState';
 
 /** A change applies at once and is written in the background. A failed write becomes the problem. */
 export interface ConfigStore {

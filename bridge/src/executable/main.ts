@@ -2,9 +2,9 @@
 import { hostname } from 'node:os';
 import { getAsset } from 'node:sea';
 
+import { loadEmbeddedMidiLibrary } from './embeddedMidiLibrary';
 import { runCli } from '../cli/runCli';
 import { openNativeMidiSystem } from '../output/nativeMidiSystem';
-import { loadEmbeddedMidiLibrary } from './embeddedMidiLibrary';
 
 void runCli(process.argv.slice(2), {
   hostName: hostname(),

@@ -1,5 +1,5 @@
-import { createFakeMidiSystem, type FakeMidiSystem } from '../../test/fakeMidiSystem';
 import { openMidiOutput } from './midiOutput';
+import { createFakeMidiSystem, type FakeMidiSystem } from '../../test/fakeMidiSystem';
 
 const POLL_INTERVAL_MS = 500;
 

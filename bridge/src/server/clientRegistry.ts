@@ -1,13 +1,13 @@
 import { CLOSE_CODES } from '@/protocol/constants';
 
-import type { ConfigStore } from '../config/configStore';
-import type { MidiOutput } from '../output/midiOutput';
 import type { ActivityLog } from './activityLog';
 import { type ClientSession, startClientSession } from './clientSession';
 import type { ClientSocket } from './clientSocket';
 import { startHandshake } from './handshake';
 import { MAX_READY_CLIENT_COUNT, MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS } from './limits';
 import type { PairingRequests } from './pairingRequests';
+import type { ConfigStore } from '../config/configStore';
+import type { MidiOutput } from '../output/midiOutput';
 
 interface ClientRegistryOptions {
   bridgeName: string;

@@ -2,10 +2,10 @@ import { HEARTBEAT_TIMEOUT_MS } from '@/protocol/constants';
 import { decodeMidiFrame, isHeartbeatFrame } from '@/protocol/frames';
 import { parseClientMessage } from '@/protocol/messages';
 
-import type { MidiOutput } from '../output/midiOutput';
 import type { ActivityLog } from './activityLog';
 import type { ClientSocket } from './clientSocket';
 import { createHeldButtons } from './heldButtons';
+import type { MidiOutput } from '../output/midiOutput';
 
 interface ClientSessionOptions {
   socket: ClientSocket;

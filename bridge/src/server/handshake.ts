@@ -15,10 +15,10 @@ import { createNonce, createSecret } from '@/protocol/randomValues';
 import { createSignature, verifySignature } from '@/protocol/signatures';
 import { truncateCodePoints } from '@/src/utils/text';
 
-import type { ConfigStore } from '../config/configStore';
 import type { ClientSocket } from './clientSocket';
 import { MAX_CLIENT_NAME_LENGTH } from './limits';
 import type { PairingRequests } from './pairingRequests';
+import type { ConfigStore } from '../config/configStore';
 
 interface HandshakeOptions {
   socket: ClientSocket;

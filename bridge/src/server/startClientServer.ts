@@ -3,10 +3,10 @@ import { createServer, type Server } from 'node:http';
 import { CONNECT_TIMEOUT_MS } from '@/protocol/constants';
 
 import { getErrorCode } from '../errorCode';
-import { closeServer, createWebSocketServer, listenOnPort } from '../network/httpServer';
 import type { ClientRegistry } from './clientRegistry';
 import { createClientSocket } from './clientSocket';
 import { MAX_FRAME_BYTES } from './limits';
+import { closeServer, createWebSocketServer, listenOnPort } from '../network/httpServer';
 
 interface ClientServer {
   port: number;

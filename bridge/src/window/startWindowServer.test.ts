@@ -3,10 +3,10 @@ import { get, type IncomingMessage } from 'node:http';
 
 import { WebSocket } from 'ws';
 
+import type { WindowState } from './windowMessages';
 import { createBridgeFixture } from '../../test/bridgeFixture';
 import { connectReadyClient } from '../../test/testClient';
 import { waitUntil } from '../../test/waitUntil';
-import type { WindowState } from './windowMessages';
 
 const startBridge = createBridgeFixture();
 

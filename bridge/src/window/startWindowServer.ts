@@ -5,11 +5,11 @@ import type { WebSocket } from 'ws';
 
 import { CLOSE_CODES } from '@/protocol/constants';
 
-import { LOOPBACK_HOST } from '../network/addresses';
-import { closeServer, createWebSocketServer, listenOnPort } from '../network/httpServer';
 import { parseWindowCommand } from './parseWindowCommand';
 import { type ReadWindowAsset, serveWindowAsset } from './windowAssets';
 import type { WindowCommand, WindowState } from './windowMessages';
+import { LOOPBACK_HOST } from '../network/addresses';
+import { closeServer, createWebSocketServer, listenOnPort } from '../network/httpServer';
 
 const TOKEN_BYTE_COUNT = 16;
 const MAX_COMMAND_BYTES = 4096;

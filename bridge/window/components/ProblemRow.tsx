@@ -1,9 +1,9 @@
 import { mdiAlert } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import type { ProblemText } from '../../src/ProblemText';
 import { Icon } from './Icon';
 import { RowText } from './RowText';
+import type { ProblemText } from '../../src/ProblemText';
 
 export function ProblemRow({ title, advice }: ProblemText): ReactElement {
   return (

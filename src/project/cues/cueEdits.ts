@@ -1,3 +1,4 @@
+import { findCue } from '@/src/project/findCue';
 import { clampToRange } from '@/src/utils/numberRange';
 import { formatCount, truncateCodePoints } from '@/src/utils/text';
 
@@ -44,7 +45,7 @@ export function updateCue(
   cueId: string,
   fields: CueFields,
 ): ProjectContent {
-  const cue = findCue(content, cueId);
+  const cue = findCue(content.cues, cueId);
   if (!cue) return content;
   return {
     ...content,
@@ -54,7 +55,7 @@ export function updateCue(
 
 /** `toIndex` is clamped to the setlist. */
 export function moveCue(content: ProjectContent, cueId: string, toIndex: number): ProjectContent {
-  const cue = findCue(content, cueId);
+  const cue = findCue(content.cues, cueId);
   const position = clampToRange(toIndex, { min: 0, max: content.cues.length - 1 });
   if (!cue || cue.position === position) return content;
   return { ...content, cues: renumberCues(moveItem(content.cues, cue.position, position)) };
@@ -69,7 +70,7 @@ export function duplicateCue(
   cueId: string,
   createUuid: () => string,
 ): ProjectContent {
-  const cue = findCue(content, cueId);
+  const cue = findCue(content.cues, cueId);
   if (!cue) return content;
   const ownControls = content.controls.filter((control) => control.cueId === cueId);
   assertCuesFit(content, 1);
@@ -91,16 +92,12 @@ export function duplicateCue(
 
 /** Also deletes the cue's own controls. */
 export function deleteCue(content: ProjectContent, cueId: string): ProjectContent {
-  if (!findCue(content, cueId)) return content;
+  if (!findCue(content.cues, cueId)) return content;
   return {
     ...content,
     cues: renumberCues(content.cues.filter(({ id }) => id !== cueId)),
     controls: content.controls.filter((control) => control.cueId !== cueId),
   };
-}
-
-function findCue(content: ProjectContent, cueId: string): Cue | undefined {
-  return content.cues.find(({ id }) => id === cueId);
 }
 
 function renumberCues(cues: readonly Cue[]): Cue[] {

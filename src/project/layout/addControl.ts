@@ -1,3 +1,4 @@
+import { findCue } from '@/src/project/findCue';
 import { formatCount } from '@/src/utils/text';
 
 import { CONTROL_DEFAULTS } from '../defaults';
@@ -37,7 +38,7 @@ export function getNewControlCueId(cue: Cue | null, isShared: boolean): string |
 export function addControl(content: ProjectContent, newControl: NewControl): ProjectContent {
   const { project, cues, controls } = content;
   const { id, kind, cell } = newControl;
-  const cue = cues.find((candidate) => candidate.id === newControl.cueId) ?? null;
+  const cue = findCue(cues, newControl.cueId);
   const cueId = getNewControlCueId(cue, newControl.isShared);
   if (cell) assertFreePlacement(content, { ...getCellRect(cell), cueId });
   const neighbors = getVisibleControls(content, newControl.cueId);

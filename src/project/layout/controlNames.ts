@@ -1,3 +1,4 @@
+import { findCue } from '@/src/project/findCue';
 import { countCodePoints, truncateCodePoints } from '@/src/utils/text';
 
 import type { Control, ControlKind, ProjectContent } from '../types';
@@ -19,7 +20,7 @@ export function getControlName({ label, kind }: Control): string {
 
 /** Describes a control as "“Click” on cue 4 (Northern Line)" or "“Play” on all cues". */
 export function describeControl(content: ProjectContent, control: Control): string {
-  const cue = content.cues.find(({ id }) => id === control.cueId);
+  const cue = findCue(content.cues, control.cueId);
   const owner = cue ? `cue ${cue.position + 1} (${shortenTitle(cue.title)})` : 'all cues';
   return `“${getControlName(control)}” on ${owner}`;
 }

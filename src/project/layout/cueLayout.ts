@@ -1,3 +1,5 @@
+import { findCue } from '@/src/project/findCue';
+
 import type { ProjectContent } from '../types';
 import { assertControlCount } from './addControl';
 
@@ -7,7 +9,7 @@ export function setUseSharedLayout(
   cueId: string,
   useSharedLayout: boolean,
 ): ProjectContent {
-  const cue = content.cues.find(({ id }) => id === cueId);
+  const cue = findCue(content.cues, cueId);
   if (!cue || cue.useSharedLayout === useSharedLayout) return content;
   const cues = content.cues.map((other) => (other === cue ? { ...cue, useSharedLayout } : other));
   return { ...content, cues };

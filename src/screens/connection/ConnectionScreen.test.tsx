@@ -3,6 +3,7 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import type { FakeTransport } from '@/dev/fakeTransport';
 import { createTestCue, createTestCueSend, createTestProject } from '@/test/factories';
 import { advanceTime, createTestServices, renderApp } from '@/test/renderApp';
+import { pressButton, pressElement } from '@/test/userActions';
 
 let services: ReturnType<typeof createTestServices>;
 let wifi: FakeTransport;
@@ -16,13 +17,8 @@ function openScreen(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ url: '/connection', services, isPaired: true, ...options });
 }
 
-async function pressElement(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 async function submitAddress(address: string) {
-  await pressElement('Enter an address');
+  await pressButton('Enter an address');
   fireEvent.changeText(screen.getByLabelText('Address'), address);
   fireEvent(screen.getByLabelText('Address'), 'submitEditing');
   await advanceTime(0);
@@ -37,7 +33,7 @@ test('a connected bridge shows its round-trip time', async () => {
 test('Disconnect leaves the bridge available', async () => {
   await openScreen();
 
-  await pressElement('Disconnect Stage MacBook');
+  await pressButton('Disconnect Stage MacBook');
 
   expect(screen.getByRole('button', { name: 'Connect Stage MacBook' })).toBeOnTheScreen();
 });
@@ -45,7 +41,7 @@ test('Disconnect leaves the bridge available', async () => {
 test('tapping the name of an available bridge connects to it', async () => {
   await openScreen({ isPaired: false });
 
-  await pressElement(/^Stage MacBook/);
+  await pressButton(/^Stage MacBook/);
 
   expect(screen.getByRole('button', { name: 'Disconnect Stage MacBook' })).toBeOnTheScreen();
 });
@@ -53,8 +49,8 @@ test('tapping the name of an available bridge connects to it', async () => {
 test('a double tap on Connect does not disconnect', async () => {
   await openScreen({ isPaired: false });
 
-  await pressElement('Connect Stage MacBook');
-  await pressElement('Disconnect Stage MacBook');
+  await pressButton('Connect Stage MacBook');
+  await pressButton('Disconnect Stage MacBook');
 
   expect(wifi.getState().status).toBe('connected');
 });
@@ -72,10 +68,10 @@ test('a search that finds nothing says what to check', async () => {
 test('a saved bridge that is not found can be tried at its last address', async () => {
   wifi.setEndpoints([]);
   await openScreen();
-  await pressElement('Cancel Stage MacBook');
+  await pressButton('Cancel Stage MacBook');
 
-  await pressElement('More for Stage MacBook');
-  await pressElement('Try the last address', 'menuitem');
+  await pressButton('More for Stage MacBook');
+  await pressElement('menuitem', 'Try the last address');
 
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
 });
@@ -84,7 +80,7 @@ describe('connecting to an unpaired bridge', () => {
   beforeEach(async () => {
     wifi.setRefusal('notPaired');
     await openScreen({ isPaired: false });
-    await pressElement('Connect Stage MacBook');
+    await pressButton('Connect Stage MacBook');
   });
 
   test('shows the pairing code', () => {
@@ -100,7 +96,7 @@ describe('connecting to an unpaired bridge', () => {
   test('can be repeated after Deny', async () => {
     act(() => wifi.answerPairing(false));
 
-    await pressElement('Pair again');
+    await pressButton('Pair again');
 
     expect(screen.getByRole('heading', { name: 'Press Allow on Stage MacBook' })).toBeOnTheScreen();
   });
@@ -153,7 +149,7 @@ describe('a typed address', () => {
   test('is kept for correction', async () => {
     await submitAddress('192.0.2.99');
 
-    await pressElement('Enter an address');
+    await pressButton('Enter an address');
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('192.0.2.99');
   });
@@ -162,9 +158,9 @@ describe('a typed address', () => {
 test('a forgotten bridge is not connected at the next launch', async () => {
   const { restartApp } = await openScreen();
 
-  await pressElement('More for Stage MacBook');
-  await pressElement('Forget', 'menuitem');
-  await pressElement('Forget');
+  await pressButton('More for Stage MacBook');
+  await pressElement('menuitem', 'Forget');
+  await pressButton('Forget');
   await restartApp('/');
 
   expect(screen.getByRole('button', { name: 'Connection: Disconnected' })).toBeOnTheScreen();
@@ -173,7 +169,7 @@ test('a forgotten bridge is not connected at the next launch', async () => {
 test('the auto-reconnect switch survives a restart', async () => {
   const { restartApp } = await openScreen();
 
-  await pressElement('Reconnect automatically', 'switch');
+  await pressElement('switch', 'Reconnect automatically');
   await restartApp();
 
   expect(screen.getByRole('switch', { name: 'Reconnect automatically' })).not.toBeChecked();
@@ -184,7 +180,7 @@ test.each(['tablet', 'phone'] as const)(
   async (size) => {
     await openScreen({ size, settings: { defaultChannel: 3 } });
 
-    await pressElement('Send test note');
+    await pressButton('Send test note');
     await advanceTime(100);
 
     expect(wifi.sentMessages).toEqual([
@@ -198,7 +194,7 @@ test('a log entry shows its time, bytes, description and status', async () => {
   await openScreen({ isPaired: false });
   jest.setSystemTime(new Date(2026, 0, 3, 21, 4, 12, 531));
 
-  await pressElement('Send test note');
+  await pressButton('Send test note');
 
   for (const text of ['21:04:12.531', '90 3C 7F', 'Note 60 on, velocity 127 · Ch 1', 'not sent']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -207,10 +203,10 @@ test('a log entry shows its time, bytes, description and status', async () => {
 
 test('Clear empties the log', async () => {
   await openScreen();
-  await pressElement('Send test note');
+  await pressButton('Send test note');
   await advanceTime(100);
 
-  await pressElement('Clear');
+  await pressButton('Clear');
 
   expect(screen.getByRole('heading', { name: 'No messages yet' })).toBeOnTheScreen();
 });
@@ -222,15 +218,15 @@ describe('with local network access denied', () => {
   });
 
   test('Open Settings opens the system settings', async () => {
-    await pressElement('Open Settings');
+    await pressButton('Open Settings');
 
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   test('USB still sends', async () => {
-    await pressElement('Connect USB MIDI Interface');
+    await pressButton('Connect USB MIDI Interface');
 
-    await pressElement('Send test note');
+    await pressButton('Send test note');
 
     expect(services.transports.usb.sentMessages).toEqual([[0x90, 60, 127]]);
   });
@@ -238,7 +234,7 @@ describe('with local network access denied', () => {
 
 test('a lost USB link says how to restore it', async () => {
   await openScreen();
-  await pressElement('Connect USB MIDI Interface');
+  await pressButton('Connect USB MIDI Interface');
 
   act(() => services.transports.usb.dropConnection());
 
@@ -249,11 +245,11 @@ test('the teaching switch shows the latest message on the Perform screen', async
   const cues = [createTestCue(), createTestCue({ programSend: createTestCueSend({ number: 5 }) })];
   const content = createTestProject({ cues });
   await openScreen({ url: `/project/${content.project.id}`, projects: [content] });
-  await pressElement('Connection: Connected');
+  await pressButton('Connection: Connected');
 
-  await pressElement('Show messages while performing', 'switch');
-  await pressElement('Back');
-  await pressElement(/^Next cue/);
+  await pressElement('switch', 'Show messages while performing');
+  await pressButton('Back');
+  await pressButton(/^Next cue/);
 
   expect(within(screen.getByLabelText('Latest messages')).getByText('C0 05')).toBeOnTheScreen();
 });

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/src/components/Text';
+import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { useMessageLogStore } from '@/src/runtime/appContext';
 import { RADII } from '@/src/theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '@/src/theme/typography';
-import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import { useCardColor } from '@/src/theme/useTheme';
 
 import { MessageSummary } from './MessageSummary';

@@ -23,7 +23,7 @@ export function LibraryPrompt({ onAddCue, onImport }: LibraryActions): ReactElem
       }
     >
       <Button label="Add a cue" variant="filled" size="large" onPress={onAddCue} />
-      <Button label="Import a spreadsheet" variant="plain" onPress={onImport} />
+      <Button label="Import a setlist" variant="plain" onPress={onImport} />
     </EmptyState>
   );
 }

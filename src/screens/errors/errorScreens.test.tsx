@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { DEFAULT_DATABASE_FILE_NAME } from '@/src/storage/openStorage';
 import { createTestProject } from '@/test/factories';
-import { pressElement } from '@/test/projectsScreen';
 import { createTestServices, renderApp } from '@/test/renderApp';
+import { pressButton } from '@/test/userActions';
 
 function throwRenderError(): never {
   throw new Error('render failed');
@@ -17,7 +17,7 @@ test.each([
   await renderApp({ url });
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 
-  await pressElement('button', 'Go to Shows');
+  await pressButton('Go to Shows');
 
   expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('Try again opens a database that failed to open', async () => {
   services.databases.failStatementAfter(0);
   await renderApp({ services });
 
-  await pressElement('button', 'Try again');
+  await pressButton('Try again');
 
   expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
 });
@@ -45,14 +45,14 @@ describe('a database from a newer version', () => {
   });
 
   test('warns that there is no way back from a new database', async () => {
-    await pressElement('button', 'Start a new library');
+    await pressButton('Start a new library');
 
     expect(screen.getByText(/can’t switch back to the old library/)).toBeOnTheScreen();
   });
 
   test('can be left for a new database after a confirmation', async () => {
-    await pressElement('button', 'Start a new library');
-    await pressElement('button', 'Start new');
+    await pressButton('Start a new library');
+    await pressButton('Start new');
 
     expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
   });
@@ -64,19 +64,19 @@ describe('a render error in a show', () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     await renderApp({ projects: [createTestProject()] });
     jest.mocked(useKeepAwake).mockImplementation(throwRenderError);
-    await pressElement('button', /^Tour,/);
+    await pressButton(/^Tour,/);
     jest.mocked(useKeepAwake).mockReset();
     consoleError.mockRestore();
   });
 
   test('returns to the show after Try again', async () => {
-    await pressElement('button', 'Try again');
+    await pressButton('Try again');
 
     expect(screen.getByRole('heading', { name: 'No cues yet' })).toBeOnTheScreen();
   });
 
   test('leads to the list after Go to Shows', async () => {
-    await pressElement('button', 'Go to Shows');
+    await pressButton('Go to Shows');
 
     expect(screen.getByRole('heading', { name: 'Shows' })).toBeOnTheScreen();
   });
@@ -88,11 +88,11 @@ test('a render error that replaces the whole app leads to the list after Go to S
   const glassEffectCheck = jest
     .spyOn(jest.requireMock('expo-glass-effect'), 'isGlassEffectAPIAvailable')
     .mockImplementation(throwRenderError);
-  await pressElement('button', 'Settings');
+  await pressButton('Settings');
   glassEffectCheck.mockRestore();
   consoleError.mockRestore();
 
-  await pressElement('button', 'Go to Shows');
+  await pressButton('Go to Shows');
 
   expect(screen.getByRole('heading', { name: 'No shows yet' })).toBeOnTheScreen();
 });

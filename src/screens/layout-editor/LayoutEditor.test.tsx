@@ -13,8 +13,8 @@ import {
   renderLayoutEditor,
   runAutoAssign,
 } from '@/test/layoutEditorScreen';
-import { pressElement } from '@/test/projectsScreen';
 import { advanceTime } from '@/test/renderApp';
+import { pressButton, pressElement } from '@/test/userActions';
 
 const content = createTestProject({
   project: { gridCols: 5, gridRows: 3 },
@@ -45,9 +45,9 @@ async function dragPlayRight(columnCount: number, endState: State = State.END) {
 }
 
 async function copyEncoreLayout() {
-  await pressElement('button', 'Copy layout');
-  await pressElement('button', /Encore/);
-  await pressElement('button', 'Replace');
+  await pressButton('Copy layout');
+  await pressButton(/Encore/);
+  await pressButton('Replace');
 }
 
 beforeEach(() => renderLayoutEditor(content, { size: 'phone', isPaired: true }));
@@ -56,7 +56,7 @@ describe('adding a control', () => {
   test('puts the chosen kind in the tapped cell of this cue', async () => {
     await activateGridItem('Add a control at column 3, row 2');
 
-    await pressElement('button', 'Toggle');
+    await pressButton('Toggle');
 
     expect(queryEditorControl('Toggle 1')).toHaveAccessibleName(
       'Toggle 1, toggle, CC 23 · Ch 1, this cue, column 3, row 2, 2 by 1',
@@ -102,16 +102,16 @@ describe('dragging a control', () => {
   test('is one undo step', async () => {
     await dragPlayRight(3);
 
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
     expect(queryEditorControl('Play')).toHaveAccessibleName(/column 1, row 1/);
   });
 
   test('can be redone', async () => {
     await dragPlayRight(3);
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
-    await pressElement('button', 'Redo');
+    await pressButton('Redo');
 
     expect(queryEditorControl('Play')).toHaveAccessibleName(/column 4, row 1/);
   });
@@ -119,10 +119,10 @@ describe('dragging a control', () => {
 
 test('Undo names the control that it changed on another cue', async () => {
   await addControlFromToolbar('Toggle');
-  await pressElement('button', 'Setlist');
-  await pressElement('button', /^Cue 2:/);
+  await pressButton('Setlist');
+  await pressButton(/^Cue 2:/);
 
-  await pressElement('button', 'Undo');
+  await pressButton('Undo');
 
   expect(screen.getByText('Undid a change to “Toggle 1” on cue 1 (Opener).')).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ test('selecting a copied control names its original above the grid', async () =>
   await copyEncoreLayout();
 
   await inspectControl('Smoke');
-  await pressElement('button', 'Close inspector');
+  await pressButton('Close inspector');
 
   expect(screen.getByText('Same number as “Smoke” on cue 2 (Encore).')).toBeOnTheScreen();
 });
@@ -140,7 +140,7 @@ describe('the toolbar', () => {
   test('duplicates the selected control', async () => {
     await addControlFromToolbar('Toggle');
 
-    await pressElement('button', 'Duplicate');
+    await pressButton('Duplicate');
 
     expect(queryEditorControl('Toggle 2')).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('the toolbar', () => {
   test('deletes the selected control', async () => {
     await addControlFromToolbar('Toggle');
 
-    await pressElement('button', 'Delete');
+    await pressButton('Delete');
 
     expect(queryEditorControl('Toggle 1')).toBeNull();
   });
@@ -161,24 +161,24 @@ describe('the toolbar', () => {
 });
 
 describe('the Grid sheet', () => {
-  beforeEach(() => pressElement('button', 'Grid 5 × 3'));
+  beforeEach(() => pressButton('Grid 5 × 3'));
 
   test('adds a row', async () => {
-    await pressElement('button', 'Increase Rows');
-    await pressElement('button', 'Close');
+    await pressButton('Increase Rows');
+    await pressButton('Close');
 
     expect(screen.getByLabelText('Add a control at column 5, row 4')).toBeOnTheScreen();
   });
 
   test('names the control in the way of a smaller grid', async () => {
-    await pressElement('button', 'Decrease Columns');
+    await pressButton('Decrease Columns');
 
     expect(screen.getByText('“Smoke” on cue 2 (Encore) is in the way.')).toBeOnTheScreen();
   });
 
   test('hides the own controls of the cue', async () => {
     await pressElement('switch', 'Shared controls only');
-    await pressElement('button', 'Close');
+    await pressButton('Close');
 
     expect(listEditorAddresses()).toEqual(['CC 20 · Ch 1']);
   });
@@ -204,7 +204,7 @@ describe('Auto-assign after adding two faders', () => {
   test('leaves a fader that was numbered by hand', async () => {
     await inspectControl('Fader 1');
     await enterFieldText('Number', '7');
-    await pressElement('button', 'Close inspector');
+    await pressButton('Close inspector');
 
     await runAutoAssign();
 
@@ -213,8 +213,8 @@ describe('Auto-assign after adding two faders', () => {
 
   test('leaves a fader that was tested', async () => {
     await inspectControl('Fader 1');
-    await pressElement('button', 'Test');
-    await pressElement('button', 'Close inspector');
+    await pressButton('Test');
+    await pressButton('Close inspector');
 
     await runAutoAssign();
 
@@ -222,44 +222,44 @@ describe('Auto-assign after adding two faders', () => {
   });
 
   test('has nothing to do once Edit is pressed again', async () => {
-    await pressElement('button', 'Done');
-    await pressElement('button', 'Edit');
+    await pressButton('Done');
+    await pressButton('Edit');
 
-    await pressElement('button', 'Auto-assign');
+    await pressButton('Auto-assign');
 
     expect(screen.getByText(/^Nothing to change/)).toBeOnTheScreen();
   });
 
   test('lists the result', async () => {
-    await pressElement('button', 'Auto-assign');
+    await pressButton('Auto-assign');
 
     expect(screen.getByText('2 controls renumbered.')).toBeOnTheScreen();
     expect(screen.getByText('CC 24 → CC 1')).toBeOnTheScreen();
   });
 
   test('can be undone from the result', async () => {
-    await pressElement('button', 'Auto-assign');
+    await pressButton('Auto-assign');
 
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
     expect(listEditorAddresses().slice(2)).toEqual(['CC 23 · Ch 1', 'CC 24 · Ch 1']);
   });
 
   test('moves them to the channel chosen in the result', async () => {
-    await pressElement('button', 'Auto-assign');
+    await pressButton('Auto-assign');
 
     await enterFieldText('Channel', '5');
-    await pressElement('button', 'Close');
+    await pressButton('Close');
 
     expect(listEditorAddresses().slice(2)).toEqual(['CC 0 · Ch 5', 'CC 1 · Ch 5']);
   });
 
   test('is one undo step after a change of channel', async () => {
-    await pressElement('button', 'Auto-assign');
-    await pressElement('button', 'Increase Channel');
-    await pressElement('button', 'Close');
+    await pressButton('Auto-assign');
+    await pressButton('Increase Channel');
+    await pressButton('Close');
 
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
     expect(listEditorAddresses().slice(2)).toEqual(['CC 23 · Ch 1', 'CC 24 · Ch 1']);
   });

@@ -3,8 +3,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { serializeProjectFile } from '@/src/import-export/projectFile';
 import { createTestCue, createTestProject } from '@/test/factories';
 import { createTestFile, type FakeFileExchange } from '@/test/fakeFileExchange';
-import { pressButtonTwice, pressElement } from '@/test/projectsScreen';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { pressButton, pressButtonTwice } from '@/test/userActions';
 
 const FILE_URL = 'content://documents/primary%3ADownload%2FGala%20%26%20Co.cuelight.json?v=1';
 const GALA_FILE_TEXT = serializeProjectFile(createTestProject({ project: { name: 'Gala' } }));
@@ -36,20 +36,20 @@ beforeEach(async () => {
 test('Import and open opens the project in a file from another app', async () => {
   await openIncomingFile(GALA_FILE_TEXT);
 
-  await pressElement('button', 'Import and open');
+  await pressButton('Import and open');
 
   expect(screen.getByRole('heading', { name: 'Gala' })).toBeOnTheScreen();
 });
 
 describe('a file that arrives during a show', () => {
-  beforeEach(() => pressElement('button', /^Tour,/));
+  beforeEach(() => pressButton(/^Tour,/));
 
   test('leaves the show open after Import for later', async () => {
     // Edit mode lasts only as long as the session, so it shows whether the project was reopened.
-    await pressElement('button', 'Edit');
+    await pressButton('Edit');
     await openIncomingFile(GALA_FILE_TEXT);
 
-    await pressElement('button', 'Import for later');
+    await pressButton('Import for later');
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ import { ImportError } from '@/src/import-export/ImportError';
 import { readProjectFile } from '@/src/import-export/readProjectFile';
 import { useServices } from '@/src/runtime/appContext';
 
-import { ImportPreview } from './ImportPreview';
+import { ProjectFilePreview } from './ProjectFilePreview';
 
 const OPEN_FAILURE_TEXT =
   'This file couldn’t be opened. Save it to this device, then import it from Shows.';
@@ -35,7 +35,7 @@ export function ImportScreen({ url }: { url: string }): ReactElement {
         {content.status === 'loading' && (
           <LoadingState label={`Checking the file… ${Math.round(checkedFraction * 100)}%`} />
         )}
-        {content.status === 'ready' && <ImportPreview content={content.value} />}
+        {content.status === 'ready' && <ProjectFilePreview content={content.value} />}
         {content.status === 'failed' && (
           <EmptyState
             icon="file-alert-outline"

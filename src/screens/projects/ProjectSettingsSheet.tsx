@@ -4,9 +4,9 @@ import { IconButton } from '@/src/components/Button';
 import { FormScrollView } from '@/src/components/FormScrollView';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { NumberStepper } from '@/src/components/NumberStepper';
 import { Sheet } from '@/src/components/overlays/Sheet';
 import { SegmentedControl, type SegmentOption } from '@/src/components/SegmentedControl';
+import { StepperRow } from '@/src/components/StepperRow';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { CHANNEL_RANGE, GRID_COLS_RANGE, GRID_ROWS_RANGE } from '@/src/project/limits';
 import type { CueTriggerMode } from '@/src/project/types';
@@ -63,32 +63,26 @@ export function ProjectSettingsSheet({
           footer={`${gridRefusal ?? 'Every cue uses this grid.'} ${GRID_SHRINK_HINT}`}
           footerColor={gridRefusal ? 'danger' : 'textMuted'}
         >
-          <ListRow title="Columns">
-            <NumberStepper
-              label="Columns"
-              range={GRID_COLS_RANGE}
-              value={values.gridCols}
-              onChange={(gridCols) => changeSettings({ gridCols })}
-            />
-          </ListRow>
-          <ListRow title="Rows">
-            <NumberStepper
-              label="Rows"
-              range={GRID_ROWS_RANGE}
-              value={values.gridRows}
-              onChange={(gridRows) => changeSettings({ gridRows })}
-            />
-          </ListRow>
+          <StepperRow
+            label="Columns"
+            range={GRID_COLS_RANGE}
+            value={values.gridCols}
+            onChange={(gridCols) => changeSettings({ gridCols })}
+          />
+          <StepperRow
+            label="Rows"
+            range={GRID_ROWS_RANGE}
+            value={values.gridRows}
+            onChange={(gridRows) => changeSettings({ gridRows })}
+          />
         </ListSection>
         <ListSection title="MIDI" footer="New controls and sends start on this channel.">
-          <ListRow title="Default channel">
-            <NumberStepper
-              label="Default channel"
-              range={CHANNEL_RANGE}
-              value={values.defaultChannel}
-              onChange={(defaultChannel) => changeSettings({ defaultChannel })}
-            />
-          </ListRow>
+          <StepperRow
+            label="Default channel"
+            range={CHANNEL_RANGE}
+            value={values.defaultChannel}
+            onChange={(defaultChannel) => changeSettings({ defaultChannel })}
+          />
         </ListSection>
         <ListSection
           title="Cloud"

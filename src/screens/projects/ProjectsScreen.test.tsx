@@ -4,14 +4,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { serializeProjectFile } from '@/src/import-export/projectFile';
 import { createTestControl, createTestCue, createTestProject } from '@/test/factories';
 import type { FakeFileExchange } from '@/test/fakeFileExchange';
-import {
-  importFileText,
-  pressButtonTwice,
-  pressElement,
-  selectProjectAction,
-  submitProjectName,
-} from '@/test/projectsScreen';
+import { importFileText, selectProjectAction, submitProjectName } from '@/test/projectsScreen';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { pressButton, pressButtonTwice, pressElement } from '@/test/userActions';
 
 const tour = createTestProject({
   project: { name: 'Tour', updatedAt: '2020-03-03T12:00:00Z' },
@@ -34,7 +29,7 @@ describe('the list', () => {
   test('puts the last opened project first', async () => {
     const { restartApp } = await renderApp({ projects: [gala, tour], size: 'phone' });
 
-    await pressElement('button', /^Tour,/);
+    await pressButton(/^Tour,/);
     await restartApp();
 
     expect(screen.getAllByText(/^(Tour|Gala)$/)[0]).toHaveTextContent('Tour');
@@ -42,7 +37,7 @@ describe('the list', () => {
 
   test('shows a new project on coming back from it', async () => {
     await renderApp();
-    await pressElement('button', 'Try a sample show');
+    await pressButton('Try a sample show');
 
     await navigateBack();
 
@@ -54,7 +49,7 @@ describe('the list', () => {
     services.databases.failStatementAfter(0);
     await navigateBack();
 
-    await pressElement('button', 'Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('1 project')).toBeOnTheScreen();
   });
@@ -72,7 +67,7 @@ describe('the list', () => {
 describe('a new project', () => {
   test('is created once for a double tap', async () => {
     await renderApp();
-    await pressElement('button', 'New project');
+    await pressButton('New project');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Tour');
 
     await pressButtonTwice('Create');
@@ -83,7 +78,7 @@ describe('a new project', () => {
 
   test('needs a name that is not only spaces', async () => {
     await renderApp();
-    await pressElement('button', 'New project');
+    await pressButton('New project');
 
     await submitProjectName('   ', 'Create');
 
@@ -92,7 +87,7 @@ describe('a new project', () => {
 
   test('takes the default channel from Settings', async () => {
     const { services } = await renderApp({ settings: { defaultChannel: 9 } });
-    await pressElement('button', 'New project');
+    await pressButton('New project');
 
     await submitProjectName('Tour', 'Create');
     await navigateBack();
@@ -105,10 +100,10 @@ describe('a new project', () => {
   test('keeps its typed name after a failed write', async () => {
     const { services } = await renderApp();
     services.databases.setDiskFull(true);
-    await pressElement('button', 'New project');
+    await pressButton('New project');
 
     await submitProjectName('Tour', 'Create');
-    await pressElement('button', 'OK');
+    await pressButton('OK');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tour');
   });
@@ -128,7 +123,7 @@ describe('a new project', () => {
   test('from the sample starts with its faders raised', async () => {
     await renderApp();
 
-    await pressElement('button', 'Try a sample show');
+    await pressButton('Try a sample show');
 
     expect(screen.getByLabelText(/^Piano/)).toHaveAccessibilityValue({ now: 104 });
   });
@@ -158,8 +153,8 @@ describe('the project menu', () => {
     await selectProjectAction('Tour', 'Project settings');
 
     await pressElement('radio', 'GO');
-    await pressElement('button', 'Increase Rows');
-    await pressElement('button', 'Increase Default channel');
+    await pressButton('Increase Rows');
+    await pressButton('Increase Default channel');
     await restartApp();
 
     expect(await exportProjectRow(services.fileExchange, 'Tour')).toMatchObject({
@@ -173,7 +168,7 @@ describe('the project menu', () => {
     await renderApp({ projects: [tour] });
     await selectProjectAction('Tour', 'Project settings');
 
-    await pressElement('button', 'Decrease Columns');
+    await pressButton('Decrease Columns');
 
     expect(screen.getByText(/“Stop”/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Columns')).toHaveDisplayValue('8');
@@ -194,7 +189,7 @@ describe('the project menu', () => {
     await renderApp({ projects: [tour] });
     await selectProjectAction('Tour', 'Project settings');
     await pressElement('switch', 'Sync this project');
-    await pressElement('button', 'Done');
+    await pressButton('Done');
 
     await selectProjectAction('Tour', 'Duplicate');
 
@@ -215,8 +210,8 @@ describe('Recently deleted', () => {
   beforeEach(async () => {
     await renderApp({ projects: [tour] });
     await selectProjectAction('Tour', 'Delete');
-    await pressElement('button', 'Delete');
-    await pressElement('button', 'Recently deleted, 1 project');
+    await pressButton('Delete');
+    await pressButton('Recently deleted, 1 project');
   });
 
   test('shows the days left', () => {
@@ -232,7 +227,7 @@ describe('Recently deleted', () => {
 
   test('Delete now removes the project after a confirmation', async () => {
     await selectProjectAction('Tour', 'Delete now');
-    await pressElement('button', 'Delete now');
+    await pressButton('Delete now');
 
     expect(screen.getByRole('heading', { name: 'No deleted shows' })).toBeOnTheScreen();
   });
@@ -247,7 +242,7 @@ describe('an import', () => {
       readBytes: () => new Promise(() => {}),
     });
 
-    await pressElement('button', 'Import a project');
+    await pressButton('Import a project');
     await advanceTime(250);
 
     expect(screen.getByRole('progressbar', { name: 'Checking the file…' })).toBeOnTheScreen();
@@ -257,7 +252,7 @@ describe('an import', () => {
     const { databases, fileExchange } = (await renderApp()).services;
     databases.setDiskFull(true);
     await importFileText(fileExchange, serializeProjectFile(tour));
-    await pressElement('button', 'OK');
+    await pressButton('OK');
 
     databases.setDiskFull(false);
     await importFileText(fileExchange, serializeProjectFile(tour));

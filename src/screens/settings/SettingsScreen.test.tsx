@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createTestProject } from '@/test/factories';
 import { createFakeSyncFolder } from '@/test/fakeSyncFolder';
-import { pressElement } from '@/test/projectsScreen';
 import { createTestServices, renderApp } from '@/test/renderApp';
+import { pressButton, pressElement } from '@/test/userActions';
 
 test.each([
   ['radio', 'Light'],
@@ -21,7 +21,7 @@ test.each([
 test('the default channel survives a restart', async () => {
   const { restartApp } = await renderApp({ url: '/settings' });
 
-  await pressElement('button', 'Increase Default channel');
+  await pressButton('Increase Default channel');
   await restartApp();
 
   expect(screen.getByLabelText('Default channel')).toHaveDisplayValue('2');
@@ -30,7 +30,7 @@ test('the default channel survives a restart', async () => {
 test('Try a sample show opens the sample when other projects exist', async () => {
   await renderApp({ url: '/settings', size: 'phone', projects: [createTestProject()] });
 
-  await pressElement('button', 'Try a sample show');
+  await pressButton('Try a sample show');
 
   expect(screen.getByLabelText(/^Piano/)).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('Sync now recovers once the drive is available again', async () => {
   expect(screen.getByText('Drive unavailable')).toBeOnTheScreen();
 
   syncDirectory.setAvailable(true);
-  await pressElement('button', /Sync now/);
+  await pressButton(/Sync now/);
 
   expect(screen.getByText(/^Up to date/)).toBeOnTheScreen();
 });

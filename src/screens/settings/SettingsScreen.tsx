@@ -7,10 +7,10 @@ import { HeaderBar } from '@/src/components/HeaderBar';
 import { LargeTitle } from '@/src/components/LargeTitle';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { NumberStepper } from '@/src/components/NumberStepper';
 import { Pane } from '@/src/components/Pane';
 import { Screen } from '@/src/components/Screen';
 import { SegmentedControl, type SegmentOption } from '@/src/components/SegmentedControl';
+import { StepperRow } from '@/src/components/StepperRow';
 import { SwitchRow } from '@/src/components/SwitchRow';
 import { useWindowLayout } from '@/src/hooks/useWindowLayout';
 import type { FirstProgramNumber } from '@/src/midi/descriptions';
@@ -51,14 +51,12 @@ export function SettingsScreen(): ReactElement {
             title="MIDI"
             footer="New projects start on the default channel. Number programs the way your software does."
           >
-            <ListRow title="Default channel">
-              <NumberStepper
-                label="Default channel"
-                range={CHANNEL_RANGE}
-                value={settings.defaultChannel}
-                onChange={(defaultChannel) => updateSettings({ defaultChannel })}
-              />
-            </ListRow>
+            <StepperRow
+              label="Default channel"
+              range={CHANNEL_RANGE}
+              value={settings.defaultChannel}
+              onChange={(defaultChannel) => updateSettings({ defaultChannel })}
+            />
             <ListRow title="Programs">
               <SegmentedControl
                 label="Programs"

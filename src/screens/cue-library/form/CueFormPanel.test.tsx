@@ -5,8 +5,8 @@ import { Dimensions } from 'react-native';
 import { formatHexBytes } from '@/src/midi/descriptions';
 import { listCueTitles, renderCueLibrary, typeText } from '@/test/cueLibraryScreen';
 import { createTestCue, createTestCueSend } from '@/test/factories';
-import { pressElement } from '@/test/projectsScreen';
 import { advanceTime } from '@/test/renderApp';
+import { pressButton, pressElement } from '@/test/userActions';
 import { WINDOW_SIZES } from '@/test/windowSizes';
 
 const DISCARD_TITLE = 'Discard your changes?';
@@ -26,7 +26,7 @@ describe('fields', () => {
     await renderOpenerForm({ size: 'phone' });
     await typeText('Title', 'Overture');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(listCueTitles()).toEqual(['Overture', 'Storm']);
   });
@@ -36,7 +36,7 @@ describe('fields', () => {
     await typeText('Title', 'Opener');
 
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(listCueTitles()).toEqual(['Opener']);
   });
@@ -45,7 +45,7 @@ describe('fields', () => {
     await renderCueLibrary([], { query: '?new=1' });
     await typeText('Title', '   ');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
     expect(listCueTitles()).toEqual([]);
@@ -59,7 +59,7 @@ describe('fields', () => {
     await renderOpenerForm();
     await typeText('Tempo', text);
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
   });
@@ -76,17 +76,17 @@ describe('fields', () => {
     await renderOpenerForm();
     await typeText('Tempo', '');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.queryByText(/BPM/)).toBeNull();
   });
 
   test('Tap tempo measures the time between taps', async () => {
     await renderOpenerForm();
-    await pressElement('button', 'Tap tempo');
+    await pressButton('Tap tempo');
     await advanceTime(600);
 
-    await pressElement('button', 'Tap tempo');
+    await pressButton('Tap tempo');
 
     expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('100');
   });
@@ -104,10 +104,10 @@ describe('fields', () => {
   test('an open form follows an undo of its cue', async () => {
     await renderOpenerForm();
     await typeText('Title', 'Overture');
-    await pressElement('button', 'Save');
-    await pressElement('button', 'Overture');
+    await pressButton('Save');
+    await pressButton('Overture');
 
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Opener');
   });
@@ -115,10 +115,10 @@ describe('fields', () => {
   test('changes to a cue that was deleted meanwhile are saved as a new cue', async () => {
     await renderOpenerForm();
     await typeText('Title', 'Overture');
-    await pressElement('button', 'Actions for Opener');
+    await pressButton('Actions for Opener');
     await pressElement('menuitem', 'Delete');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(listCueTitles()).toEqual(['Storm', 'Overture']);
   });
@@ -134,7 +134,7 @@ describe('keyboard entry', () => {
     await renderOpenerForm();
     await typeKey('gb');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText('120 BPM · F♯ major')).toBeOnTheScreen();
   });
@@ -144,7 +144,7 @@ describe('keyboard entry', () => {
     await typeText('Title', 'Opener');
     await typeKey('E / C');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(listCueTitles()).toEqual([]);
   });
@@ -188,7 +188,7 @@ describe('unsaved changes', () => {
     await renderOpenerForm({ size });
     await typeText('Title', 'Overture');
 
-    await pressElement('button', buttonName);
+    await pressButton(buttonName);
 
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
   });
@@ -196,9 +196,9 @@ describe('unsaved changes', () => {
   test('"Keep editing" keeps the typed text', async () => {
     await renderOpenerForm();
     await typeText('Title', 'Overture');
-    await pressElement('button', 'Storm');
+    await pressButton('Storm');
 
-    await pressElement('button', 'Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Overture');
   });
@@ -206,9 +206,9 @@ describe('unsaved changes', () => {
   test('Discard opens the cue that was tapped', async () => {
     await renderOpenerForm();
     await typeText('Title', 'Overture');
-    await pressElement('button', 'Storm');
+    await pressButton('Storm');
 
-    await pressElement('button', 'Discard');
+    await pressButton('Discard');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Storm');
   });
@@ -218,7 +218,7 @@ describe('unsaved changes', () => {
     await typeText('Title', 'Overture');
     act(() => router.back());
 
-    await pressElement('button', 'Discard');
+    await pressButton('Discard');
 
     expect(screen.queryByText('Cue library')).toBeNull();
   });
@@ -226,9 +226,9 @@ describe('unsaved changes', () => {
   test('the key that "Save and add another" keeps is not an unsaved change', async () => {
     const cue = createTestCue({ key: 'E minor' });
     await renderCueLibrary([cue], { query: `?cueId=${cue.id}` });
-    await pressElement('button', 'Save and add another');
+    await pressButton('Save and add another');
 
-    await pressElement('button', 'Cancel');
+    await pressButton('Cancel');
 
     expect(screen.getByText('No cue selected')).toBeOnTheScreen();
   });
@@ -240,19 +240,19 @@ describe('Send when selected', () => {
       query: `?cueId=${storm.id}`,
       isPaired: true,
     });
-    await pressElement('button', 'Add message');
+    await pressButton('Add message');
     await typeText('Program', '12');
     await typeText('Bank LSB', '2');
-    await pressElement('button', 'Done');
-    await pressElement('button', 'Add message');
+    await pressButton('Done');
+    await pressButton('Add message');
     await typeText('CC number', '69');
     await typeText('Value', '2');
     await typeText('Delay (ms)', '100');
-    await pressElement('button', 'Done');
-    await pressElement('button', 'Save');
-    await pressElement('button', 'Storm');
+    await pressButton('Done');
+    await pressButton('Save');
+    await pressButton('Storm');
 
-    await pressElement('button', 'Test');
+    await pressButton('Test');
     await advanceTime(100);
 
     expect(services.transports.wifiBridge.sentMessages.map(formatHexBytes)).toEqual([
@@ -264,20 +264,20 @@ describe('Send when selected', () => {
 
   test('"Test this message" sends only the open message', async () => {
     const { services } = await renderOpenerForm({ isPaired: true });
-    await pressElement('button', 'Add message');
+    await pressButton('Add message');
 
-    await pressElement('button', 'Test this message');
+    await pressButton('Test this message');
 
     expect(services.transports.wifiBridge.sentMessages.map(formatHexBytes)).toEqual(['B0 14 7F']);
   });
 
   test('editing a cue sends nothing', async () => {
     const { services } = await renderOpenerForm({ isPaired: true });
-    await pressElement('button', 'Channel 1');
+    await pressButton('Channel 1');
     await typeText('Program', '13');
-    await pressElement('button', 'Done');
+    await pressButton('Done');
 
-    await pressElement('button', 'Save');
+    await pressButton('Save');
 
     expect(services.transports.wifiBridge.sentMessages).toEqual([]);
   });
@@ -285,10 +285,10 @@ describe('Send when selected', () => {
   test('"Save and add another" does not carry messages over to the next cue', async () => {
     await renderCueLibrary([], { query: '?new=1', size: 'phone' });
     await typeText('Title', 'Opener');
-    await pressElement('button', 'Add message');
-    await pressElement('button', 'Done');
+    await pressButton('Add message');
+    await pressButton('Done');
 
-    await pressElement('button', 'Save and add another');
+    await pressButton('Save and add another');
 
     expect(screen.queryByText('Program 1')).toBeNull();
   });
@@ -296,7 +296,7 @@ describe('Send when selected', () => {
   test('Test says when nothing is connected', async () => {
     await renderOpenerForm();
 
-    await pressElement('button', 'Test');
+    await pressButton('Test');
 
     expect(screen.getByText(/^Not sent\./)).toBeOnTheScreen();
   });
@@ -312,9 +312,9 @@ describe('Send when selected', () => {
     ['Remove message', ['Save'], 'Program 12'],
   ])('"%s" on a second message changes the list', async (action, buttonNames, expectedSummary) => {
     await renderOpenerForm();
-    await pressElement('button', 'Add message');
+    await pressButton('Add message');
 
-    for (const buttonName of [action, ...buttonNames]) await pressElement('button', buttonName);
+    for (const buttonName of [action, ...buttonNames]) await pressButton(buttonName);
 
     expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
   });

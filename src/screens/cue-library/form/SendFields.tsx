@@ -1,8 +1,7 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { NumberStepper } from '@/src/components/NumberStepper';
+import { StepperRow } from '@/src/components/StepperRow';
 import { formatNoteName } from '@/src/midi/descriptions';
 import { getCcHint } from '@/src/project/layout/ccMeanings';
 import {
@@ -107,16 +106,5 @@ function NumberAndValueRows({ send, onChange }: SendFieldsProps): ReactElement {
         onChange={(value) => onChange({ ...send, value })}
       />
     </>
-  );
-}
-
-function StepperRow({
-  hint,
-  ...stepperProps
-}: ComponentProps<typeof NumberStepper> & { hint?: string }): ReactElement {
-  return (
-    <ListRow title={stepperProps.label} value={hint}>
-      <NumberStepper {...stepperProps} />
-    </ListRow>
   );
 }

@@ -13,6 +13,7 @@ import {
   KEY_FORMAT_MESSAGE,
 } from '@/src/project/cues/cueForm';
 import { SEND_LIMIT_MESSAGE } from '@/src/project/cues/sendList';
+import { findCue } from '@/src/project/findCue';
 import type { Cue } from '@/src/project/types';
 import { useNoticeStore } from '@/src/runtime/appContext';
 import { useApplyEdit, useProjectStore } from '@/src/runtime/projectContext';
@@ -49,9 +50,7 @@ export function useCueEditor(
   const applyEdit = useApplyEdit();
   const showNotice = useNoticeStore((state) => state.showNotice);
   const [target, setTarget] = useState(initialTarget);
-  const cue = useProjectStore(
-    ({ content }) => content.cues.find(({ id }) => id === target?.cueId) ?? null,
-  );
+  const cue = useProjectStore(({ content }) => findCue(content.cues, target?.cueId ?? null));
   const { control, formState, handleSubmit, reset, setFocus } = useForm<CueFormValues>({
     defaultValues: cue ? getCueFormValues(cue) : EMPTY_CUE_FORM,
     resolver: yupResolver(CUE_FORM_SCHEMA),

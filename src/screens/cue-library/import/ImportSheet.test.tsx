@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { listCueTitles, renderCueLibrary, typeText } from '@/test/cueLibraryScreen';
 import { createTestCue } from '@/test/factories';
 import { createTestFile } from '@/test/fakeFileExchange';
-import { pressElement } from '@/test/projectsScreen';
+import { pressButton, pressElement } from '@/test/userActions';
 
 function renderImportSheet() {
   return renderCueLibrary([createTestCue({ title: 'Walk-in' })], { query: '?import=1' });
@@ -12,28 +12,28 @@ function renderImportSheet() {
 async function previewText(text: string) {
   await renderImportSheet();
   await typeText('Pasted list', text);
-  await pressElement('button', 'Preview');
+  await pressButton('Preview');
 }
 
 async function chooseFile(content: string | Uint8Array) {
   const { services } = await renderImportSheet();
   services.fileExchange.setPickedFile(createTestFile('list.csv', content));
-  await pressElement('button', 'Choose a file');
+  await pressButton('Choose a file');
 }
 
 test('a file’s cues are appended to the setlist', async () => {
   await chooseFile('Song,BPM\nOpener,120\nStorm,72');
 
-  await pressElement('button', 'Add 2 cues');
+  await pressButton('Add 2 cues');
 
   expect(listCueTitles()).toEqual(['Walk-in', 'Opener', 'Storm']);
 });
 
 test('one Undo removes the whole import', async () => {
   await previewText('Opener\nStorm');
-  await pressElement('button', 'Add 2 cues');
+  await pressButton('Add 2 cues');
 
-  await pressElement('button', 'Undo');
+  await pressButton('Undo');
 
   expect(listCueTitles()).toEqual(['Walk-in']);
 });
@@ -46,7 +46,7 @@ test('the preview lists an unreadable value with its row number', async () => {
 
 test('a column takes the meaning that the user gives it', async () => {
   await previewText('Song,Nord\nOpener,12');
-  await pressElement('button', 'Nord: Ignored');
+  await pressButton('Nord: Ignored');
 
   await pressElement('radio', 'Program');
 
@@ -86,7 +86,7 @@ test('closing with a pasted list asks first', async () => {
   await renderImportSheet();
   await typeText('Pasted list', 'Opener');
 
-  await pressElement('button', 'Cancel');
+  await pressButton('Cancel');
 
   expect(screen.getByText('Discard this list?')).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test('closing with a pasted list asks first', async () => {
 test('a tap outside the preview of a file asks first', async () => {
   await chooseFile('Opener');
 
-  await pressElement('button', 'Dismiss');
+  await pressButton('Dismiss');
 
   expect(screen.getByText('Discard this list?')).toBeOnTheScreen();
 });

@@ -5,8 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { listCueTitles, renderCueLibrary, typeText } from '@/test/cueLibraryScreen';
 import { createTestCue } from '@/test/factories';
-import { pressElement } from '@/test/projectsScreen';
 import { advanceTime } from '@/test/renderApp';
+import { pressButton, pressElement } from '@/test/userActions';
 
 const SEARCH_LABEL = 'Search titles and notes';
 const cues = [
@@ -16,7 +16,7 @@ const cues = [
 ];
 
 async function selectCueAction(title: string, action: string) {
-  await pressElement('button', `Actions for ${title}`);
+  await pressButton(`Actions for ${title}`);
   await pressElement('menuitem', action);
 }
 
@@ -33,7 +33,7 @@ describe('filters', () => {
   });
 
   test('the key chip accepts a typed enharmonic key', async () => {
-    await pressElement('button', 'Key filter: off');
+    await pressButton('Key filter: off');
     await typeText('Type a key, such as Em or Gb', 'gb');
 
     fireEvent(screen.getByLabelText('Type a key, such as Em or Gb'), 'submitEditing');
@@ -46,11 +46,11 @@ describe('filters', () => {
     ['96', '120'],
     ['120', '96'],
   ])('the tempo range from %s to %s includes both bounds', async (slowest, fastest) => {
-    await pressElement('button', 'Tempo filter: off');
+    await pressButton('Tempo filter: off');
     await typeText('Slowest tempo', slowest);
     await typeText('Fastest tempo', fastest);
 
-    await pressElement('button', 'Done');
+    await pressButton('Done');
 
     expect(listCueTitles()).toEqual(['Opener', 'Café Noir']);
   });
@@ -65,7 +65,7 @@ describe('filters', () => {
   test('the no-results state clears the filters', async () => {
     await typeText(SEARCH_LABEL, 'polka');
 
-    await pressElement('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     expect(listCueTitles()).toEqual(['Opener', 'Café Noir', 'Storm']);
   });
@@ -76,7 +76,7 @@ describe('edits', () => {
     await selectCueAction('Opener', 'Move to position');
     await typeText('New position', '2');
 
-    await pressElement('button', 'Move');
+    await pressButton('Move');
 
     expect(listCueTitles()).toEqual(['Café Noir', 'Opener', 'Storm']);
   });
@@ -122,16 +122,16 @@ describe('edits', () => {
   test('Undo restores a deleted cue', async () => {
     await selectCueAction('Opener', 'Delete');
 
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
     expect(listCueTitles()).toEqual(['Opener', 'Café Noir', 'Storm']);
   });
 
   test('Redo repeats the undone edit', async () => {
     await selectCueAction('Opener', 'Delete');
-    await pressElement('button', 'Undo');
+    await pressButton('Undo');
 
-    await pressElement('button', 'Redo');
+    await pressButton('Redo');
 
     expect(listCueTitles()).toEqual(['Café Noir', 'Storm']);
   });

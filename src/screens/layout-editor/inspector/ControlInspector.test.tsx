@@ -11,7 +11,7 @@ import {
   renderLayoutEditor,
   runAutoAssign,
 } from '@/test/layoutEditorScreen';
-import { pressElement } from '@/test/projectsScreen';
+import { pressButton, pressElement } from '@/test/userActions';
 
 /** Inspects "Play", a shared button on CC 20 unless `fields` say otherwise, beside "Stop" on CC 21. */
 async function renderInspector(
@@ -42,7 +42,7 @@ test('an edit survives a restart with no Save button', async () => {
   await enterFieldText('Channel', '3');
 
   await restartApp();
-  await pressElement('button', 'Edit');
+  await pressButton('Edit');
 
   expect(listEditorAddresses()[0]).toBe('CC 20 · Ch 3');
 });
@@ -60,7 +60,7 @@ test('the keystrokes in one field are one undo step', async () => {
   fireEvent.changeText(screen.getByLabelText('Label'), 'G');
   await enterFieldText('Label', 'Go');
 
-  await pressElement('button', 'Undo');
+  await pressButton('Undo');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Play');
 });
@@ -70,7 +70,7 @@ test('a second entry in the same field is another undo step', async () => {
   await enterFieldText('Number', '30');
   await enterFieldText('Number', '40');
 
-  await pressElement('button', 'Undo');
+  await pressButton('Undo');
 
   expect(screen.getByLabelText('Number')).toHaveDisplayValue('30');
 });
@@ -78,7 +78,7 @@ test('a second entry in the same field is another undo step', async () => {
 test('a duplicate number puts a warning on both controls', async () => {
   await renderInspector();
 
-  await pressElement('button', 'Increase Number');
+  await pressButton('Increase Number');
 
   expect(screen.getAllByLabelText(/duplicate number/)).toHaveLength(2);
 });
@@ -86,7 +86,7 @@ test('a duplicate number puts a warning on both controls', async () => {
 test('Auto-assign renumbers only the inspected control', async () => {
   await renderInspector();
 
-  await pressElement('button', 'Auto-assign');
+  await pressButton('Auto-assign');
 
   expect(listEditorAddresses()).toEqual(['CC 0 · Ch 1', 'CC 21 · Ch 1']);
 });
@@ -121,7 +121,7 @@ test('Test is the only action that sends', async () => {
   const { services } = await renderInspector();
   await enterFieldText('Number', '30');
 
-  await pressElement('button', 'Test');
+  await pressButton('Test');
 
   expect(services.transports.wifiBridge.sentMessages).toEqual([
     [0xb0, 30, 127],
@@ -132,7 +132,7 @@ test('Test is the only action that sends', async () => {
 test('Test says so when there is no connection', async () => {
   await renderInspector({}, { isPaired: false });
 
-  await pressElement('button', 'Test');
+  await pressButton('Test');
 
   expect(
     screen.getByText('Not sent. Connect to your computer, then test again.'),
@@ -143,8 +143,8 @@ test('a Test that was not sent leaves a new control to Auto-assign', async () =>
   await renderLayoutEditor(createTestProject(), { isPaired: false });
   await addControlFromToolbar('Fader');
   await inspectControl('Fader 1');
-  await pressElement('button', 'Test');
-  await pressElement('button', 'Close inspector');
+  await pressButton('Test');
+  await pressButton('Close inspector');
 
   await runAutoAssign();
 
@@ -153,7 +153,7 @@ test('a Test that was not sent leaves a new control to Auto-assign', async () =>
 
 test('the icon picker finds an icon outside its opening selection', async () => {
   await renderInspector();
-  await pressElement('button', 'Icon, none');
+  await pressButton('Icon, none');
   await enterFieldText('Search all icons', 'Rocket launch');
 
   await pressElement('radio', 'rocket launch');
@@ -171,9 +171,9 @@ test('a swatch sets the colour', async () => {
 
 test('the steppers set the rectangle', async () => {
   await renderInspector();
-  await pressElement('button', /Position and size/);
+  await pressButton(/Position and size/);
 
-  await pressElement('button', 'Increase Row');
+  await pressButton('Increase Row');
   await enterFieldText('Width', '3');
 
   expect(queryEditorControl('Play')).toHaveAccessibleName(/column 1, row 2, 3 by 1$/);
@@ -203,7 +203,7 @@ test.each([
 
 test('deleting the control closes the inspector', async () => {
   await renderInspector();
-  await pressElement('button', 'Control actions');
+  await pressButton('Control actions');
 
   await pressElement('menuitem', 'Delete');
 

@@ -12,7 +12,7 @@ import { CHANNEL_RANGE, DATA_BYTE_RANGE, VELOCITY_RANGE } from '@/src/project/li
 import type { Control, ControlKind } from '@/src/project/types';
 
 import { MESSAGE_TYPE_NAMES } from '../addressText';
-import { StepperRow } from '../StepperRow';
+import { UndoableStepperRow } from '../UndoableStepperRow';
 import { NumberRow } from './NumberRow';
 import type { ControlForm } from './useControlForm';
 
@@ -43,7 +43,7 @@ export function MidiSection({ form, onNumberChosen }: MidiSectionProps): ReactEl
   const hasVelocity = isButton || (kind === 'toggle' && msgType === 'note');
 
   return (
-    <ListSection title="MIDI" footer={<MessageSummary control={values} />}>
+    <ListSection title="MIDI" footer={<SentBytesText control={values} />}>
       <ListRow title="Message">
         <SegmentedControl
           label="Message"
@@ -52,7 +52,7 @@ export function MidiSection({ form, onNumberChosen }: MidiSectionProps): ReactEl
           onChange={(value) => setField('msgType', value)}
         />
       </ListRow>
-      <StepperRow
+      <UndoableStepperRow
         label="Channel"
         value={values.channel}
         range={CHANNEL_RANGE}
@@ -60,7 +60,7 @@ export function MidiSection({ form, onNumberChosen }: MidiSectionProps): ReactEl
       />
       <NumberRow form={form} onNumberChosen={onNumberChosen} />
       {hasVelocity && (
-        <StepperRow
+        <UndoableStepperRow
           label="Velocity"
           value={values.velocity}
           range={VELOCITY_RANGE}
@@ -69,13 +69,13 @@ export function MidiSection({ form, onNumberChosen }: MidiSectionProps): ReactEl
       )}
       {kind === 'fader' && (
         <>
-          <StepperRow
+          <UndoableStepperRow
             label="Minimum"
             value={values.min}
             range={DATA_BYTE_RANGE}
             onChange={(value) => typeField('min', value)}
           />
-          <StepperRow
+          <UndoableStepperRow
             label="Maximum"
             value={values.max}
             range={DATA_BYTE_RANGE}
@@ -95,7 +95,7 @@ export function MidiSection({ form, onNumberChosen }: MidiSectionProps): ReactEl
 }
 
 /** Reads "Press sends B0 14 7F, release sends B0 14 00". It must be inside a `Text`. */
-function MessageSummary({ control }: { control: Control }): ReactElement {
+function SentBytesText({ control }: { control: Control }): ReactElement {
   const { press, release } = ACTION_NAMES[control.kind];
   const releaseMessage = getReleaseMessage(control);
   return (

@@ -10,7 +10,7 @@ import { autoAssignNumbers } from '@/src/project/layout/autoAssign';
 import { DATA_BYTE_RANGE } from '@/src/project/limits';
 import { useApplyEdit, useProjectStore } from '@/src/runtime/projectContext';
 
-import { StepperRow } from '../StepperRow';
+import { UndoableStepperRow } from '../UndoableStepperRow';
 import { listNumberHints } from './numberHints';
 import type { ControlForm } from './useControlForm';
 
@@ -43,12 +43,17 @@ export function NumberRow({ form, onNumberChosen }: NumberRowProps): ReactElemen
 
   return (
     <>
-      <StepperRow label="Number" value={number} range={DATA_BYTE_RANGE} onChange={setNumber}>
+      <UndoableStepperRow
+        label="Number"
+        value={number}
+        range={DATA_BYTE_RANGE}
+        onChange={setNumber}
+      >
         {isNote && <Text color="textMuted">{formatNoteName(number)}</Text>}
         {isButtonInline && (
           <Button label="Auto-assign" variant="plain" onPress={autoAssignNumber} />
         )}
-      </StepperRow>
+      </UndoableStepperRow>
       {!isButtonInline && (
         <ListRow title="Auto-assign" titleColor="tint" onPress={autoAssignNumber} />
       )}

@@ -5,7 +5,7 @@ import { setControlRect } from '@/src/project/layout/editControl';
 import type { Control, GridRect } from '@/src/project/types';
 import { useApplyEdit, useProjectStore } from '@/src/runtime/projectContext';
 
-import { StepperRow } from '../StepperRow';
+import { UndoableStepperRow } from '../UndoableStepperRow';
 import { InspectorColumns } from './InspectorColumns';
 
 interface PlacementPageProps {
@@ -26,13 +26,13 @@ export function PlacementPage({ control, hasTwoColumns }: PlacementPageProps): R
   return (
     <InspectorColumns hasTwoColumns={hasTwoColumns}>
       <ListSection title="Position">
-        <StepperRow
+        <UndoableStepperRow
           label="Column"
           value={col + 1}
           range={{ min: 1, max: gridCols - w + 1 }}
           onChange={(value) => setRectField('col', value - 1)}
         />
-        <StepperRow
+        <UndoableStepperRow
           label="Row"
           value={row + 1}
           range={{ min: 1, max: gridRows - h + 1 }}
@@ -40,13 +40,13 @@ export function PlacementPage({ control, hasTwoColumns }: PlacementPageProps): R
         />
       </ListSection>
       <ListSection title="Size">
-        <StepperRow
+        <UndoableStepperRow
           label="Width"
           value={w}
           range={{ min: 1, max: gridCols - col }}
           onChange={(value) => setRectField('w', value)}
         />
-        <StepperRow
+        <UndoableStepperRow
           label="Height"
           value={h}
           range={{ min: 1, max: gridRows - row }}

@@ -5,8 +5,8 @@ import { Button, IconButton } from '@/src/components/Button';
 import { FormScrollView } from '@/src/components/FormScrollView';
 import { ListRow } from '@/src/components/ListRow';
 import { ListSection } from '@/src/components/ListSection';
-import { NumberStepper } from '@/src/components/NumberStepper';
 import { Sheet } from '@/src/components/overlays/Sheet';
+import { StepperRow } from '@/src/components/StepperRow';
 import { Text } from '@/src/components/Text';
 import {
   CHANNEL_FULL_MESSAGE,
@@ -46,14 +46,12 @@ export function AutoAssignSheet({
     >
       <FormScrollView contentStyle={styles.content}>
         <ListSection>
-          <ListRow title="Channel">
-            <NumberStepper
-              label="Channel"
-              value={channel}
-              range={CHANNEL_RANGE}
-              onChange={assignNumbers}
-            />
-          </ListRow>
+          <StepperRow
+            label="Channel"
+            value={channel}
+            range={CHANNEL_RANGE}
+            onChange={assignNumbers}
+          />
         </ListSection>
         <StatusLine
           text={assignments ? describeChangeCount(changeCount) : CHANNEL_FULL_MESSAGE}

@@ -15,7 +15,7 @@ import { useNoticeStore } from '@/src/runtime/appContext';
 import { useApplyEdit, useCurrentCue, useProjectStore } from '@/src/runtime/projectContext';
 
 import { StatusLine } from '../StatusLine';
-import { StepperRow } from '../StepperRow';
+import { UndoableStepperRow } from '../UndoableStepperRow';
 
 /** The project's grid size, and the current cue's `useSharedLayout` switch. */
 export function GridSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -38,13 +38,13 @@ export function GridSheet({ onClose }: { onClose: () => void }): ReactElement {
     >
       <FormScrollView contentStyle={styles.content}>
         <ListSection title="All cues">
-          <StepperRow
+          <UndoableStepperRow
             label="Columns"
             value={gridCols}
             range={GRID_COLS_RANGE}
             onChange={(value) => setDimension('gridCols', value)}
           />
-          <StepperRow
+          <UndoableStepperRow
             label="Rows"
             value={gridRows}
             range={GRID_ROWS_RANGE}

@@ -3,8 +3,8 @@ import { type ReactElement, useCallback, useEffect, useRef, useState } from 'rea
 import { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { findCue } from '@/src/perform/cueNavigation';
 import type { PerformState } from '@/src/perform/types';
+import { findCue } from '@/src/project/findCue';
 import type { Cue } from '@/src/project/types';
 import { useProjectSession } from '@/src/runtime/projectContext';
 import { playSelectionHaptic } from '@/src/services/haptics';

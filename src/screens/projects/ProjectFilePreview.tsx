@@ -16,7 +16,7 @@ import { TaskDialogs } from './TaskDialogs';
 import { useTaskRunner } from './useTaskRunner';
 
 /** Shows what a valid file holds, and adds it when the user asks. It never closes an open show. */
-export function ImportPreview({ content }: { content: ProjectContent }): ReactElement {
+export function ProjectFilePreview({ content }: { content: ProjectContent }): ReactElement {
   const { project, cues, controls } = content;
   const { projectRepository } = useAppRuntime().storage;
   const showNotice = useNoticeStore((state) => state.showNotice);
