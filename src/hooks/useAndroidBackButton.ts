@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Runs `onBack` in place of navigating back. The handler that was enabled last has priority. */
+/** Runs `onBack` in place of navigating back. The component that mounted last has priority. */
 export function useAndroidBackButton(onBack: () => void, isEnabled = true): void {
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useEffectEvent(() => {
+    if (isEnabled) onBack();
+    return isEnabled;
+  });
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, []);
 }

@@ -11,7 +11,9 @@ import {
   createTestProject,
 } from '@/test/factories';
 import { touchControl } from '@/test/gestures';
+import { inspectControl } from '@/test/layoutEditorScreen';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { pressButton } from '@/test/userActions';
 
 const noteButton = createTestControl({ label: 'Hit', msgType: 'note', number: 60 });
 const fader = createTestControl({ kind: 'fader', label: 'Piano', number: 21, col: 1 });
@@ -36,11 +38,6 @@ async function renderShow({ content = {}, ...options } = {}) {
     ...options,
   });
   return { ...app, transport: app.services.transports.wifiBridge };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 function pressKey(event) {
@@ -322,6 +319,18 @@ if (Platform.OS === 'android') {
       await pressBackButton();
 
       expect(screen.queryByRole('button', { name: 'Panic' })).toBeNull();
+    });
+
+    test('closes the inspector before edit mode, also after a visit to the cue library', async () => {
+      await renderShow();
+      await pressButton('Edit');
+      await inspectControl('Hit');
+      await pressButton('Cue library');
+      await pressBackButton();
+
+      await pressBackButton();
+
+      expect(screen.getByText('Editing layout')).toBeOnTheScreen();
     });
 
     test.each([
