@@ -6,6 +6,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: './output/results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   retries: 0,
   timeout: 90_000,
