@@ -37,20 +37,26 @@ export async function selectJsonArray<Item>(
   return JSON.parse(result?.json ?? '[]') as Item[];
 }
 
-export function selectRows<Row>(
+export async function selectRows<Row>(
   database: Database,
   table: Table<Row>,
   { where = 'true', parameters = [], orderBy = 'rowid' }: RowQuery = {},
 ): Promise<Row[]> {
-  const fields = listColumnNames(table).map(
-    (name) => `'${name}', ${formatJsonValue(name, table.columns[name])}`,
-  );
-  return selectJsonArray(
+  const columnNames = listColumnNames(table);
+  const fields = columnNames.map((name) => formatJsonValue(name, table.columns[name]));
+  const valueLists = await selectJsonArray<unknown[]>(
     database,
-    `SELECT json_group_array(json_object(${fields.join()}) ORDER BY ${orderBy}) AS json
+    `SELECT json_group_array(json_array(${fields.join()}) ORDER BY ${orderBy}) AS json
      FROM ${table.name} WHERE ${where}`,
     parameters,
   );
+  return valueLists.map((values) => {
+    const row: Record<string, unknown> = {};
+    columnNames.forEach((name, index) => {
+      row[name] = values[index];
+    });
+    return row as Row;
+  });
 }
 
 /** Inserts `rows`. An existing row is updated and keeps the columns that `table` does not list. */
