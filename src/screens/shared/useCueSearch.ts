@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { EMPTY_CUE_FILTER } from '@/src/project/defaults';
 import type { Cue, CueFilter } from '@/src/project/types';
 import { useNoticeStore } from '@/src/runtime/appContext';
 import { useProjectSession, useProjectStore } from '@/src/runtime/projectContext';
@@ -8,24 +9,33 @@ export function isCueFilterActive({ text, key, minTempo, maxTempo }: CueFilter):
   return text.trim() !== '' || key !== null || minTempo !== null || maxTempo !== null;
 }
 
-/**
- * Returns the cues that match `filter`, in setlist order. The previous result stays until the
- * query answers. `filter` must keep its identity while it is unchanged.
- */
-export function useCueSearch(filter: CueFilter): readonly Cue[] {
+interface CueSearchResult {
+  /** In setlist order. */
+  cues: readonly Cue[];
+  /** The filter that produced `cues`. It lags behind the requested one until the query answers. */
+  appliedFilter: CueFilter;
+}
+
+interface QueryResult {
+  filter: CueFilter;
+  cueIds: ReadonlySet<string>;
+}
+
+/** Returns the cues that match `filter`, which must keep its identity while it is unchanged. */
+export function useCueSearch(filter: CueFilter): CueSearchResult {
   const { searchCues } = useProjectSession();
   const cues = useProjectStore((state) => state.content.cues);
   const showNotice = useNoticeStore((state) => state.showNotice);
-  const [matchingIds, setMatchingIds] = useState<ReadonlySet<string> | null>(null);
+  const [result, setResult] = useState<QueryResult | null>(null);
   const isActive = isCueFilterActive(filter);
-  if (!isActive && matchingIds) setMatchingIds(null);
+  if (!isActive && result) setResult(null);
 
   useEffect(() => {
     if (!isActive) return;
     let isCurrent = true;
     searchCues(filter).then(
       (cueIds) => {
-        if (isCurrent) setMatchingIds(new Set(cueIds));
+        if (isCurrent) setResult({ filter, cueIds: new Set(cueIds) });
       },
       () => showNotice('Search didn’t work. Try again.', 'warning'),
     );
@@ -34,8 +44,8 @@ export function useCueSearch(filter: CueFilter): readonly Cue[] {
     };
   }, [isActive, filter, cues, searchCues, showNotice]);
 
-  return useMemo(
-    () => (matchingIds ? cues.filter(({ id }) => matchingIds.has(id)) : cues),
-    [cues, matchingIds],
-  );
+  return useMemo(() => {
+    if (!result) return { cues, appliedFilter: EMPTY_CUE_FILTER };
+    return { cues: cues.filter(({ id }) => result.cueIds.has(id)), appliedFilter: result.filter };
+  }, [cues, result]);
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/src/components/Button';
@@ -55,21 +55,18 @@ function SearchableList({
   ...listProps
 }: SearchableListProps): ReactElement {
   const cueCount = useProjectStore((state) => state.content.cues.length);
-  const cues = useCueSearch(filter);
-  // The list gets a filter together with its cues, so a keystroke renders the rows only once.
-  const [result, setResult] = useState({ filter, cues });
-  if (result.cues !== cues) setResult({ filter, cues });
+  const { cues, appliedFilter } = useCueSearch(filter);
 
   return (
     <>
       <FilterBar filter={filter} onChange={onFilterChange} />
-      {isCueFilterActive(filter) && cues.length > 0 && (
+      {isCueFilterActive(appliedFilter) && cues.length > 0 && (
         <Text aria-live="polite" variant="caption" color="textMuted" style={styles.resultCount}>
           {cues.length} of {formatCount(cueCount, 'cue')} · Clear the filters to drag cues
         </Text>
       )}
       {cues.length > 0 ? (
-        <CueList {...result} {...listProps} />
+        <CueList cues={cues} filter={appliedFilter} {...listProps} />
       ) : (
         <EmptyState
           icon="magnify"

@@ -85,7 +85,9 @@ interface SourceCueListProps {
 
 function SourceCueList({ targetCueId, controlCounts, onSelect }: SourceCueListProps): ReactElement {
   const [filter, setFilter] = useState(EMPTY_CUE_FILTER);
-  const cues = useCueSearch(filter).filter(({ id }) => id !== targetCueId && controlCounts.has(id));
+  const cues = useCueSearch(filter).cues.filter(
+    ({ id }) => id !== targetCueId && controlCounts.has(id),
+  );
 
   return (
     <>

@@ -12,7 +12,7 @@ import { Setlist } from './Setlist';
 /** Finds a requested song. Tapping a result selects it, as in the setlist. */
 export function SearchSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [filter, setFilter] = useState(EMPTY_CUE_FILTER);
-  const cues = useCueSearch(filter);
+  const { cues } = useCueSearch(filter);
 
   return (
     <Sheet title="Jump to a cue" isFullHeight onClose={onClose}>
